@@ -1,0 +1,21 @@
+/** `id` travels in shared files and links, so it never changes. */
+export const LABEL_FONTS = [
+  { id: 'marker', family: 'PermanentMarker_400Regular' },
+  { id: 'handwriting', family: 'Caveat_700Bold' },
+  { id: 'typewriter', family: 'SpecialElite_400Regular' },
+  { id: 'script', family: 'Pacifico_400Regular' },
+  { id: 'condensed', family: 'BebasNeue_400Regular' },
+  { id: 'pixel', family: 'VT323_400Regular' },
+] as const;
+
+export type LabelFont = (typeof LABEL_FONTS)[number];
+
+export const DEFAULT_LABEL_FONT: LabelFont = LABEL_FONTS[0];
+
+/** Returns the default font for an unknown `fontId`, such as one from a newer release. */
+export function getLabelFont(fontId: string): LabelFont {
+  return LABEL_FONTS.find((font) => font.id === fontId) ?? DEFAULT_LABEL_FONT;
+}
+
+/** The font of dedications, liner notes and song notes. */
+export const NOTE_FONT_FAMILY = getLabelFont('handwriting').family;
