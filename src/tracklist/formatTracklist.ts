@@ -1,0 +1,24 @@
+import { getSideTracks } from '@/src/tape/sides';
+import { SIDES, type Side, type TrackEntry } from '@/src/tape/types';
+
+type TracklistTape = {
+  title: string;
+  tracks: readonly Pick<TrackEntry, 'side' | 'title' | 'artist'>[];
+};
+type TracklistLabels = { sideHeadings: Record<Side, string>; watermark?: string };
+
+export const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]+/g;
+
+/** Returns the text export, which `parseTracklist` reads back. */
+export function formatTracklist(tape: TracklistTape, labels: TracklistLabels): string {
+  const sideSections = SIDES.map((side) => [
+    labels.sideHeadings[side],
+    ...getSideTracks(tape, side).map(
+      (track, index) => `${index + 1}. ${track.artist} – ${track.title}`
+    ),
+  ]);
+  const watermarkSections = labels.watermark ? [[labels.watermark]] : [];
+  return [[tape.title], ...sideSections, ...watermarkSections]
+    .map((lines) => lines.map((line) => line.replace(LINE_BREAKS, ' ')).join('\n'))
+    .join('\n\n');
+}
