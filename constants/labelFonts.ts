@@ -19,3 +19,7 @@ export function getLabelFont(fontId: string): LabelFont {
 
 /** The font of dedications, liner notes and song notes. */
 export const NOTE_FONT_FAMILY = getLabelFont('handwriting').family;
+
+/** The fonts of printed matter, such as runtimes and J-Card tracklists. */
+export const PRINT_FONT_FAMILY = 'RobotoCondensed_400Regular';
+export const BOLD_PRINT_FONT_FAMILY = 'RobotoCondensed_700Bold';

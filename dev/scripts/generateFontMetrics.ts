@@ -1,0 +1,49 @@
+import { openSync, type Font } from 'fontkit';
+import { writeFileSync } from 'node:fs';
+
+import { BOLD_PRINT_FONT_FAMILY, LABEL_FONTS, PRINT_FONT_FAMILY } from '@/constants/labelFonts';
+import { encodeAdvanceWidths } from '@/src/artwork/advanceWidths';
+
+const OUTPUT_PATH = 'src/artwork/fontMetrics.json';
+
+const FONT_FAMILIES = [
+  ...LABEL_FONTS.map((font) => font.family),
+  PRINT_FONT_FAMILY,
+  BOLD_PRINT_FONT_FAMILY,
+];
+
+const MEASURED_CHARACTER =
+  /[\x20-\x7E\xA0-\xFF\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{P}\p{Sc}]/u;
+
+/** Maps `BebasNeue_400Regular` to `bebas-neue/400Regular/BebasNeue_400Regular.ttf`. */
+function openFont(fontFamily: string): Font {
+  const [name = '', weight] = fontFamily.split('_');
+  const packageName = name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
+  const fontPath = `node_modules/@expo-google-fonts/${packageName}/${weight}/${fontFamily}.ttf`;
+  const font = openSync(fontPath);
+  if ('fonts' in font) {
+    throw new Error(`${fontPath} is a font collection; expected a single font.`);
+  }
+  return font;
+}
+
+function readMetrics(font: Font): { ascent: number; descent: number; advanceWidths: string } {
+  const convertToEm = (fontUnits: number): number =>
+    Number((fontUnits / font.unitsPerEm).toFixed(3));
+  const advanceWidths = new Map(
+    font.characterSet
+      .filter((codePoint) => font.hasGlyphForCodePoint(codePoint))
+      .filter((codePoint) => MEASURED_CHARACTER.test(String.fromCodePoint(codePoint)))
+      .map((codePoint) => [codePoint, convertToEm(font.glyphForCodePoint(codePoint).advanceWidth)])
+  );
+  return {
+    ascent: convertToEm(font.ascent),
+    descent: convertToEm(-font.descent),
+    advanceWidths: encodeAdvanceWidths(advanceWidths),
+  };
+}
+
+const metrics = Object.fromEntries(
+  FONT_FAMILIES.map((fontFamily) => [fontFamily, readMetrics(openFont(fontFamily))])
+);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(metrics, null, 2)}\n`);
