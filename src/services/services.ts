@@ -41,6 +41,8 @@ export type FileService = {
   pickFile(): Promise<string | null>;
   /** Returns `null`, without reading the content, when the file is larger than `maxBytes`. */
   readFile(uri: string, maxBytes: number): Promise<Uint8Array | null>;
+  /** Reads a bundled asset, such as a font. `assetModule` is the value of its import. */
+  readAssetBase64(assetModule: number): Promise<string>;
   /** Lists the URIs of the copies that iOS has delivered to the app's Inbox directory. */
   listInboxFiles(): Promise<string[]>;
   /** Deletes `uri` if it is a direct child of the Inbox directory, and ignores any other URI. */

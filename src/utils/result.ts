@@ -22,3 +22,15 @@ export async function captureFailure<Value, const Code extends string>(
     return createFailure({ code, cause });
   }
 }
+
+/** The synchronous form of `captureFailure`. */
+export function captureFailureSync<Value, const Code extends string>(
+  code: Code,
+  operation: () => Value
+): Result<Value, ThrownFailure<Code>> {
+  try {
+    return createSuccess(operation());
+  } catch (cause) {
+    return createFailure({ code, cause });
+  }
+}
