@@ -1,5 +1,5 @@
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 // 5,000 full tapes take about 60 MB, and about twice that with every note filled in.
 const DATABASE_SIZE_MB = 256;
