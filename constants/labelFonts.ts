@@ -1,11 +1,14 @@
-/** `id` travels in shared files and links, so it never changes. */
+/**
+ * `id` travels in shared files and links, so it never changes. Multiplying a font size by
+ * `sizeFactor` makes the fonts look equally large.
+ */
 export const LABEL_FONTS = [
-  { id: 'marker', family: 'PermanentMarker_400Regular' },
-  { id: 'handwriting', family: 'Caveat_700Bold' },
-  { id: 'typewriter', family: 'SpecialElite_400Regular' },
-  { id: 'script', family: 'Pacifico_400Regular' },
-  { id: 'condensed', family: 'BebasNeue_400Regular' },
-  { id: 'pixel', family: 'VT323_400Regular' },
+  { id: 'marker', family: 'PermanentMarker_400Regular', sizeFactor: 1 },
+  { id: 'handwriting', family: 'Caveat_700Bold', sizeFactor: 1.32 },
+  { id: 'typewriter', family: 'SpecialElite_400Regular', sizeFactor: 1.02 },
+  { id: 'script', family: 'Pacifico_400Regular', sizeFactor: 0.98 },
+  { id: 'condensed', family: 'BebasNeue_400Regular', sizeFactor: 1.25 },
+  { id: 'pixel', family: 'VT323_400Regular', sizeFactor: 1.32 },
 ] as const;
 
 export type LabelFont = (typeof LABEL_FONTS)[number];

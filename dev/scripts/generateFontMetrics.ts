@@ -4,6 +4,17 @@ import { writeFileSync } from 'node:fs';
 import { BOLD_PRINT_FONT_FAMILY, LABEL_FONTS, PRINT_FONT_FAMILY } from '@/constants/labelFonts';
 import { encodeAdvanceWidths } from '@/src/artwork/advanceWidths';
 
+/** Lengths are distances from the baseline, in em. */
+type FontMetrics = {
+  ascent: number;
+  descent: number;
+  /** The outline bounds of `ASCII_LETTERS`. */
+  letterTop: number;
+  letterBottom: number;
+  advanceWidths: string;
+};
+
+const ASCII_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 const OUTPUT_PATH = 'src/artwork/fontMetrics.json';
 
 const FONT_FAMILIES = [
@@ -27,7 +38,7 @@ function openFont(fontFamily: string): Font {
   return font;
 }
 
-function readMetrics(font: Font): { ascent: number; descent: number; advanceWidths: string } {
+function readMetrics(font: Font): FontMetrics {
   const convertToEm = (fontUnits: number): number =>
     Number((fontUnits / font.unitsPerEm).toFixed(3));
   const advanceWidths = new Map(
@@ -36,9 +47,12 @@ function readMetrics(font: Font): { ascent: number; descent: number; advanceWidt
       .filter((codePoint) => MEASURED_CHARACTER.test(String.fromCodePoint(codePoint)))
       .map((codePoint) => [codePoint, convertToEm(font.glyphForCodePoint(codePoint).advanceWidth)])
   );
+  const letterBounds = font.layout(ASCII_LETTERS).bbox;
   return {
     ascent: convertToEm(font.ascent),
     descent: convertToEm(-font.descent),
+    letterTop: convertToEm(letterBounds.maxY),
+    letterBottom: convertToEm(-letterBounds.minY),
     advanceWidths: encodeAdvanceWidths(advanceWidths),
   };
 }

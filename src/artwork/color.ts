@@ -1,3 +1,5 @@
+import { LIGHT_LABEL } from '@/constants/designs';
+
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 const CHANNEL_INDEXES = [0, 1, 2];
 
@@ -27,4 +29,20 @@ export function mixColors(startColor: string, endColor: string, ratio: number): 
 export function getContrastRatio(firstColor: string, secondColor: string): number {
   const luminances = [firstColor, secondColor].map(getRelativeLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+export function lightenColor(color: string, ratio: number): string {
+  return mixColors(color, WHITE, ratio);
+}
+
+export function darkenColor(color: string, ratio: number): string {
+  return mixColors(color, BLACK, ratio);
+}
+
+/** Returns the label paper or ink color, whichever contrasts more with `backgroundColor`. */
+export function getForegroundColor(backgroundColor: string): string {
+  const { paper, ink } = LIGHT_LABEL;
+  return getContrastRatio(paper, backgroundColor) >= getContrastRatio(ink, backgroundColor)
+    ? paper
+    : ink;
 }

@@ -2,6 +2,8 @@ export type Point = { x: number; y: number };
 export type Rect = Point & { width: number; height: number };
 export type Placement = Point & { scale: number; rotationDegrees: number };
 
+export const ORIGIN: Point = { x: 0, y: 0 };
+
 const COORDINATE_PAIRS = /(-?[\d.]+),(-?[\d.]+)/g;
 
 export function formatPoint(x: number, y: number): string {
@@ -56,7 +58,7 @@ export function insetRect({ x, y, width, height }: Rect, inset: number): Rect {
 /** Scales and rotates `path` about the origin, then moves it. Supports absolute M, L, C and Q. */
 export function transformPath(path: string, placement: Partial<Placement>): string {
   const { x = 0, y = 0, scale = 1, rotationDegrees = 0 } = placement;
-  const { x: cosine, y: sine } = getPolarPoint({ x: 0, y: 0 }, scale, rotationDegrees);
+  const { x: cosine, y: sine } = getPolarPoint(ORIGIN, scale, rotationDegrees);
   return path.replace(COORDINATE_PAIRS, (_, pointX: string, pointY: string) =>
     formatPoint(
       x + Number(pointX) * cosine - Number(pointY) * sine,

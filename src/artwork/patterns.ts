@@ -20,11 +20,15 @@ type Cell = Placement & { row: number; column: number };
 // Each motif is centered on the origin and has a radius of about 1.
 export const HEART_PATH =
   'M0,0.92C-0.3,0.62 -1,0.2 -1,-0.34C-1,-0.94 -0.24,-1.08 0,-0.5C0.24,-1.08 1,-0.94 1,-0.34C1,0.2 0.3,0.62 0,0.92Z';
-const SPARKLE_PATH = 'M0,-1Q0.14,-0.14 1,0Q0.14,0.14 0,1Q-0.14,0.14 -1,0Q-0.14,-0.14 0,-1Z';
+export const SPARKLE_PATH = 'M0,-1Q0.14,-0.14 1,0Q0.14,0.14 0,1Q-0.14,0.14 -1,0Q-0.14,-0.14 0,-1Z';
 const SPRINKLE_PATH =
   'M-0.7,-0.3L0.7,-0.3C1.1,-0.3 1.1,0.3 0.7,0.3L-0.7,0.3C-1.1,0.3 -1.1,-0.3 -0.7,-0.3Z';
 const STREAMER_PATH = 'M-1.3,0C-0.5,-1.4 0.3,0.7 1,-0.3L1.3,0C0.5,1.4 -0.3,-0.7 -1,0.3Z';
 const TRIANGLE_PATH = 'M0,-0.7L0.62,0.4L-0.62,0.4Z';
+const EIGHTH_NOTE_PATH =
+  'M-0.04,-1L0.1,-1C0.2,-0.6 0.86,-0.56 0.56,0.1C0.6,-0.3 0.34,-0.42 0.1,-0.5L0.1,0.56C0.1,1 -0.7,1.14 -0.7,0.74C-0.7,0.44 -0.3,0.28 -0.04,0.36Z';
+const BEAMED_NOTES_PATH =
+  'M-0.4,-0.72L0.8,-1L0.8,0.4C0.8,0.8 0.1,0.92 0.1,0.56C0.1,0.3 0.44,0.16 0.66,0.22L0.66,-0.6L-0.26,-0.38L-0.26,0.64C-0.26,1.04 -0.96,1.16 -0.96,0.8C-0.96,0.54 -0.62,0.4 -0.4,0.46Z';
 const SNOWFLAKE_PATH =
   repeatRadially('M-0.06,-1L0.06,-1L0.06,1L-0.06,1Z', 3) +
   repeatRadially('M0,-0.42L-0.34,-0.8L0,-0.6L0.34,-0.8Z', 6);
@@ -137,4 +141,16 @@ export function getPatternPaths(
   height: number
 ): PatternPath[] {
   return PATTERN_DRAWERS[patternId](width, height);
+}
+
+/** Like `getPatternPaths`, for the wrapping paper of a design that has no pattern. */
+export function getMusicNotePaths(fill: string, width: number, height: number): PatternPath[] {
+  const cells = createCells(width, height, { spacing: 11, jitter: 0.3, maxRotationDegrees: 22 });
+  const motifs = [
+    drawMotifs(selectGroup(cells, 0, 3), EIGHTH_NOTE_PATH, 1.7),
+    drawMotifs(selectGroup(cells, 1, 3), BEAMED_NOTES_PATH, 1.6),
+    drawMotifs(selectGroup(cells, 2, 3), SPARKLE_PATH, 1.1),
+    drawDots(cells, 0.24, 5.5),
+  ];
+  return [{ d: motifs.join(''), fill }];
 }
