@@ -1,5 +1,5 @@
-import { openSync, type Font } from 'fontkit';
-import { writeFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import { BOLD_PRINT_FONT_FAMILY, LABEL_FONTS, PRINT_FONT_FAMILY } from '@/constants/labelFonts';
 import { encodeAdvanceWidths } from '@/src/artwork/advanceWidths';
@@ -31,7 +31,7 @@ function openFont(fontFamily: string): Font {
   const [name = '', weight] = fontFamily.split('_');
   const packageName = name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
   const fontPath = `node_modules/@expo-google-fonts/${packageName}/${weight}/${fontFamily}.ttf`;
-  const font = openSync(fontPath);
+  const font = create(readFileSync(fontPath));
   if ('fonts' in font) {
     throw new Error(`${fontPath} is a font collection; expected a single font.`);
   }

@@ -68,7 +68,7 @@ export function drawLabel(design: Design, stripeColor: string, side: Side): Shap
       fill: createVerticalGradient(LABEL, RECESS_STOPS),
     },
     { d: createLabelPath(LABEL), fill: createVerticalGradient(LABEL, paperStops) },
-    { d: `M${TITLE_BOX.x},19.3h${TITLE_BOX.width}`, stroke: ink, strokeWidth: 0.16, opacity: 0.22 },
+    { d: `M${TITLE_BOX.x},18.2h${TITLE_BOX.width}`, stroke: ink, strokeWidth: 0.16, opacity: 0.18 },
     ...drawStripes(stripeColor),
     { d: SIDE_LETTER_PATHS[side], fill: getForegroundColor(stripeColor) },
     { d: cutoutPath, fill: createVerticalGradient(LABEL_CUTOUT, rimStops) },

@@ -39,22 +39,22 @@ function createSheenPath(center: Point, radius: number, spreadDegrees: number): 
 }
 
 export function drawPack(center: Point, radius: number): Shape[] {
-  const windings = createRange(16).map((index) =>
-    createCirclePath(center, radius * (0.26 + (index + getNoise(index) * 0.7) * 0.045))
+  const windings = createRange(30).map((index) =>
+    createCirclePath(center, radius * (0.26 + (index + getNoise(index) * 0.7) * 0.024))
   );
   return [
     {
       d: createCirclePath(center, radius - 0.15),
-      fill: '#4F2C19',
-      stroke: '#94603A',
+      fill: '#38201A',
+      stroke: '#8A5A44',
       strokeWidth: 0.3,
     },
-    ...[15, 9, 4].map((spreadDegrees) => ({
+    ...[20, 13, 8, 4].map((spreadDegrees) => ({
       d: createSheenPath(center, radius, spreadDegrees),
-      fill: '#F0A868',
-      opacity: 0.11,
+      fill: '#F2A47C',
+      opacity: 0.09,
     })),
-    { d: windings.join(''), stroke: '#1E0E06', strokeWidth: radius * 0.008, opacity: 0.45 },
+    { d: windings.join(''), stroke: '#1E0E06', strokeWidth: radius * 0.006, opacity: 0.4 },
   ];
 }
 

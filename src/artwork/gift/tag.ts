@@ -13,7 +13,7 @@ const BORDER_PATH =
   'M49.6,30.4H96.6Q97.6,30.4 97.6,31.4V53.6Q97.6,54.6 96.6,54.6H49.6L43.4,48.4V36.6Z';
 const STRING_PATH = 'M26,24C31,32 37,42 46.6,42.5M26,24C33,29 37,38 42,41';
 const EYELET_CENTER = { x: 46.8, y: 42.5 };
-const TEXT_AREA: Rect = { x: 50.4, y: 31.6, width: 45.6, height: 21.8 };
+const TEXT_AREA: Rect = { x: 50.4, y: 32.8, width: 45.6, height: 20.6 };
 
 /** Returns one of `rowCount` equal rows of the tag's writing area. */
 export function getTagRowBox(rowIndex: number, rowCount: number): Rect {

@@ -1,9 +1,15 @@
-import type { ViewStyle } from 'react-native';
-
 import type { Rect } from '@/src/artwork/paths';
 
+type FrameStyle = {
+  position: 'absolute';
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+};
+
 /** Positions a view at `rect`, which is in millimeters. `scale` is in points per millimeter. */
-export function getFrameStyle({ x, y, width, height }: Rect, scale: number): ViewStyle {
+export function getFrameStyle({ x, y, width, height }: Rect, scale: number): FrameStyle {
   return {
     position: 'absolute',
     left: x * scale,
