@@ -21,7 +21,7 @@ function deleteExpiredCopies(outgoingDirectory: Directory): void {
 
 async function createOutgoingCopy({ name, content }: OutgoingFile): Promise<File> {
   const outgoingDirectory = new Directory(Paths.cache, OUTGOING_DIRECTORY_NAME);
-  const directory = new Directory(outgoingDirectory, String(Date.now()));
+  const directory = new Directory(outgoingDirectory, `${Date.now()}/`);
   directory.create({ intermediates: true, idempotent: true });
   deleteExpiredCopies(outgoingDirectory);
 
