@@ -39,6 +39,7 @@ export function foldText(text: string): string {
   }
   // The final NFC pass recomposes kana and Hangul, so that か is not a substring of が.
   return text
+    .replaceAll('´', "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
