@@ -1,13 +1,13 @@
 import { getSideTracks } from '@/src/tape/sides';
 import { SIDES, type Side, type TrackEntry } from '@/src/tape/types';
 
+import { LINE_BREAKS } from './lines';
+
 type TracklistTape = {
   title: string;
   tracks: readonly Pick<TrackEntry, 'side' | 'title' | 'artist'>[];
 };
 type TracklistLabels = { sideHeadings: Record<Side, string>; watermark?: string };
-
-export const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]+/g;
 
 /** Returns the text export, which `parseTracklist` reads back. */
 export function formatTracklist(tape: TracklistTape, labels: TracklistLabels): string {
