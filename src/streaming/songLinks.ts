@@ -2,6 +2,8 @@ import { buildSearchQuery } from '@/src/matching/buildSearchQuery';
 import { getValidTrackId } from '@/src/tape/identifiers';
 import type { CatalogTrack, StreamingService } from '@/src/tape/types';
 
+import { sanitizeSpotifyQuery } from './spotify/spotifyQuery';
+
 /**
  * Builds an https link to `track` on `service` that needs no sign-in: by ID when the track has a
  * valid one there, otherwise a search. `regionCode` selects the Apple Music storefront.
@@ -12,10 +14,11 @@ export function buildSongUrl(
   regionCode: string
 ): string {
   const trackId = getValidTrackId(track, service);
-  const query = encodeURIComponent(buildSearchQuery(track));
+  const query = buildSearchQuery(track);
   if (service === 'spotify') {
-    return `https://open.spotify.com/${trackId ? `track/${trackId}` : `search/${query}`}`;
+    const searchPath = `search/${encodeURIComponent(sanitizeSpotifyQuery(query))}`;
+    return `https://open.spotify.com/${trackId ? `track/${trackId}` : searchPath}`;
   }
-  const path = trackId ? `song/${trackId}` : `search?term=${query}`;
+  const path = trackId ? `song/${trackId}` : `search?term=${encodeURIComponent(query)}`;
   return `https://music.apple.com/${regionCode.toLowerCase()}/${path}`;
 }

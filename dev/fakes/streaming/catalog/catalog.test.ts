@@ -1,0 +1,20 @@
+import { readFileSync } from 'node:fs';
+
+import { listSongs } from './catalog';
+
+describe('the fake catalogue', () => {
+  it('gives each song its own ID', () => {
+    const songs = listSongs('spotify');
+
+    expect(new Set(songs.map((song) => song.spotifyId)).size).toBe(songs.length);
+  });
+
+  it('has the songs of ten-tracks.mixtape under the IDs and ISRCs in the file', () => {
+    const { tracks } = JSON.parse(readFileSync('tests/fixtures/ten-tracks.mixtape', 'utf8'));
+    const expectedSongs = tracks.map(({ title, artist, durationMs, isrc, serviceTrackId }) =>
+      expect.objectContaining({ title, artist, durationMs, isrc, spotifyId: serviceTrackId })
+    );
+
+    expect(listSongs('spotify')).toEqual(expect.arrayContaining(expectedSongs));
+  });
+});
