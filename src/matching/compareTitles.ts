@@ -5,12 +5,14 @@ import type { Agreement } from './types';
 import { buildKey, isSubset } from './words';
 
 const MIN_RESPELLED_TITLE_WORD_COUNT = 3;
+const FULLY_MASKED = /^\*+$/;
 
 /** Whether `maskedWord` is `word` with asterisks in place of some letters. */
 function isCensoredForm(maskedWord: string, word: string): boolean {
-  const prefix = maskedWord.slice(0, maskedWord.indexOf('*'));
-  const suffix = maskedWord.slice(maskedWord.lastIndexOf('*') + 1);
-  return maskedWord.includes('*') && word.startsWith(prefix) && word.endsWith(suffix);
+  return (
+    maskedWord.length === word.length &&
+    maskedWord.split('').every((letter, index) => letter === '*' || letter === word[index])
+  );
 }
 
 /** Whether `longWord` adds one or two letters after the third, as "colour" does to "color". */
@@ -33,6 +35,7 @@ export function isSpellingVariant(
     isCensoredForm(word, otherWord) || (canBeRespelled && isLongerSpelling(word, otherWord));
   return (
     words.length === otherWords.length &&
+    ![words, otherWords].some((title) => FULLY_MASKED.test(title.join(''))) &&
     words.every((word, index) => {
       const otherWord = otherWords[index] ?? '';
       return word === otherWord || isVariant(word, otherWord) || isVariant(otherWord, word);
@@ -96,7 +99,11 @@ export function compareTitles(first: ParsedTrack, second: ParsedTrack): Agreemen
   if (haveDifferentScripts(first.nameKey, second.nameKey)) {
     return compareAcrossScripts(first, second);
   }
-  const haveSameName =
-    first.nameKey === second.nameKey || isSpellingVariant(first.nameWords, second.nameWords);
-  return haveSameName && haveCompatibleSubtitles(first, second) ? 'similar' : 'different';
+  if (!haveCompatibleSubtitles(first, second)) {
+    return 'different';
+  }
+  if (first.nameKey === second.nameKey) {
+    return 'similar';
+  }
+  return isSpellingVariant(first.nameWords, second.nameWords) ? 'inferred' : 'different';
 }

@@ -1,6 +1,6 @@
 import type { TrackMetadata } from './types';
 
-export const DURATION_TOLERANCE_MS = 5000;
+const DURATION_TOLERANCE_MS = 5000;
 const SAME_DURATION_TOLERANCE_MS = 500;
 
 export function getDurationDifferenceMs(first: TrackMetadata, second: TrackMetadata): number {

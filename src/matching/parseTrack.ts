@@ -37,9 +37,15 @@ function getWords(segments: readonly TitleSegment[], ...types: SegmentType[]): s
   return segments.filter(({ type }) => types.includes(type)).flatMap(({ words }) => words);
 }
 
+/** "Elm Cast Version" by Elm Cast only repeats the artist, and one service omits it. */
+function isOtherVersion({ type, words }: TitleSegment, artistWords: readonly string[]): boolean {
+  return type === 'version' && buildKey(words) !== buildKey([...artistWords, 'version']);
+}
+
 export function parseTrack(track: TrackMetadata): ParsedTrack {
   const segments = splitTitle(track.title);
-  const versions = segments.filter(({ type }) => type === 'version');
+  const artistWords = splitWords(track.artist);
+  const versions = segments.filter((segment) => isOtherVersion(segment, artistWords));
   const credits = segments.filter(({ type }) => type === 'credit');
   const nameWords = getWords(segments, 'name');
   const albumSegments = splitTitle(track.album?.replace(ALBUM_FORMAT_SUFFIX, '') ?? '');
@@ -66,7 +72,7 @@ export function parseTrack(track: TrackMetadata): ParsedTrack {
     albumWords: albumSegments.flatMap(({ words }) => words),
     artists: splitArtists(track.artist),
     guests: credits.flatMap(({ text }) => splitGuests(text)),
-    allWords: [...segments.flatMap(({ words }) => words), ...splitWords(track.artist)],
+    allWords: [...segments.flatMap(({ words }) => words), ...artistWords],
   };
 }
 

@@ -1,28 +1,24 @@
 import { compareArtists } from './compareArtists';
 import { compareTitles } from './compareTitles';
 import { compareVersions } from './compareVersions';
-import { DURATION_TOLERANCE_MS, getDurationDifferenceMs, isWithinTolerance } from './duration';
+import { getDurationDifferenceMs, isWithinTolerance } from './duration';
 import { haveSameAlbum, parseTrack, type ParsedTrack } from './parseTrack';
 import { getExplicitPenalty, selectLowestPenalty, type Penalties } from './ranking';
-import type { Agreement, TrackMetadata } from './types';
+import type { TrackMetadata } from './types';
 import { haveSameEdition } from './vocabulary';
 
-/** The weaker a rule's evidence is, the closer the durations must be. */
-const TOLERANCES_MS: Record<Exclude<Agreement, 'different'>, number> = {
-  same: DURATION_TOLERANCE_MS,
-  similar: 3000,
-  inferred: 1000,
-};
+/** An inferred agreement is weak evidence, so the durations must be closer than usual. */
+const INFERRED_TOLERANCE_MS = 1000;
 
 function getPenalties(source: ParsedTrack, candidate: ParsedTrack): Penalties | null {
   const title = compareTitles(source, candidate);
   const artists = compareArtists(source, candidate);
   const agreements = [title, artists, compareVersions(source, candidate)];
-  const differenceMs = getDurationDifferenceMs(source, candidate);
-  const passesEveryRule = agreements.every(
-    (agreement) => agreement !== 'different' && differenceMs <= TOLERANCES_MS[agreement]
-  );
-  if (!passesEveryRule || (title === 'inferred' && artists === 'inferred')) {
+  const isUnsupported =
+    (agreements.includes('inferred') &&
+      getDurationDifferenceMs(source, candidate) > INFERRED_TOLERANCE_MS) ||
+    (title === 'inferred' && artists === 'inferred');
+  if (agreements.includes('different') || isUnsupported) {
     return null;
   }
   return [

@@ -36,7 +36,7 @@ function canBeSameTitle(first: ParsedTrack, second: ParsedTrack): boolean {
   );
 }
 
-/** One service may omit "Live", or name a mix differently. Any other marker must be on both. */
+/** One service may omit "Live" on a live album. Any other marker must be on both. */
 function canBeSameVersion(first: ParsedTrack, second: ParsedTrack): boolean {
   const optionalKinds = haveSameAlbum(first, second) ? ['live'] : [];
   return (

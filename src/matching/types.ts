@@ -7,7 +7,7 @@ export type TrackMetadata = Pick<
 >;
 
 /**
- * The outcome of one rule. `similar` is a spelling or credit that services commonly vary.
- * `inferred` means that the texts can't be compared, but other fields support a match.
+ * The outcome of one rule. `similar` allows for a subtitle or credit that one service omits.
+ * `inferred` means that the texts differ, but may be two spellings or translations of one name.
  */
 export type Agreement = 'same' | 'similar' | 'inferred' | 'different';
