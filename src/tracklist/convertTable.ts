@@ -4,7 +4,15 @@ import { parseSideHeading } from './parseSideHeading';
 const DELIMITERS = ['\t', '|', ';', ','];
 const TITLE_HEADERS = [/^((track|song)[ _]?)?(title|name)$/i, /^song$/i, /^track$/i];
 const ARTIST_HEADER = /^(artist([ _]?name)?(s|\(s\))?|band|performer)$/i;
+const MULTILINE_CELL = /(?<=^|[\t,;])"[^"\n]+\n[^"]{1,300}"(?=[\t,;]|$)/gm;
 const QUOTED_CELL = /^"(.*)"$/;
+
+function joinMultilineCells(lines: readonly string[]): string[] {
+  return lines
+    .join('\n')
+    .replace(MULTILINE_CELL, (cell) => cell.replaceAll('\n', ' '))
+    .split('\n');
+}
 
 function splitCells(line: string, delimiter: string): string[] {
   const cellPattern = new RegExp(`( ?"(?:[^"]|"")*" ?|[^${delimiter}]*)[${delimiter}]`, 'g');
@@ -61,7 +69,8 @@ function isDelimiter(lines: readonly string[], delimiter: string): boolean {
  * Converts CSV and Markdown rows to tab-separated lines. Under a header row, only the title and
  * artist columns remain, and a Side column becomes headings. Other text is returned unchanged.
  */
-export function convertTable(lines: string[]): string[] {
+export function convertTable(rawLines: readonly string[]): string[] {
+  const lines = joinMultilineCells(rawLines);
   for (const delimiter of DELIMITERS) {
     const songLines = convertHeadedTable(lines, delimiter);
     if (songLines) {

@@ -8,7 +8,7 @@ export const FIELD_SEPARATOR = /\t| (?:-{1,2}|[−~|/·•]) | ?[–—―] ?|(?
 /** Longer than any exported line. It bounds the work that a pattern does on one line. */
 const MAX_LINE_LENGTH = 1000;
 
-const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFC]/g;
+const INVISIBLE_CHARACTERS = /[\0\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFC]/g;
 const SPACES = /[^\S\t]+/g;
 
 /** Returns the lines of `text`, empty ones included. Tabs stay, because they separate cells. */

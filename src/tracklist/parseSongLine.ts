@@ -21,7 +21,7 @@ const TIME = String.raw`\d{1,2}(?::[0-5]\d){1,2}`;
 const BULLET =
   /^(?:[•◦‣⁃▪●○■□☐☑✓✔·・►→]\uFE0F?\s*|[-–—*+]\s+|-(?=\p{L})|\[[ x]?\]\s+|[\p{Extended_Pictographic}♪♫\uFE0F]+\s+(?![-–—]))+/iu;
 const NUMBERING =
-  /^(?:(?:track |#)?\d{1,3}(?:[.:](?!\d)\)?|[)、]|- )|[([]\d{1,3}[)\]]|(?:track \d+|0\d)\s|[①-⑳])/i;
+  /^(?:(?:track |#)?\d{1,3}(?:[.:](?!\d)\)?|[)、]|- )|[([]\d{1,3}[)\]]|(?:track \d+|0\d)\s|[①-⑳]|\d\uFE0F?\u20E3)/i;
 const BARE_NUMBER = /^#?\d{1,3}\s/;
 const FIRST_NUMBER = /^#?0?1\s/;
 const INDEX_COLUMN = /^\d{1,3}(?:\t| [-–—|] )/;

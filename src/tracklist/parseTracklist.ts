@@ -1,7 +1,7 @@
 import type { Side } from '@/src/tape/types';
 
 import { convertTable } from './convertTable';
-import { isCommonPattern, splitLines } from './lines';
+import { FIELD_SEPARATOR, isCommonPattern, splitLines } from './lines';
 import { parseSideHeading } from './parseSideHeading';
 import {
   BRACKETED_DURATION,
@@ -19,16 +19,26 @@ export type TracklistEntry = { query: string; side?: Side };
 type SectionLine = { text: string; side?: Side };
 
 const WATERMARK = /^\W*made with dearside\W*$/i;
-const CAPTION = /^#{1,6} |^(track ?list(ing)?|playlist|setlist)$|^[^–—-]*:$|^(#\p{L}+ ?){2,}$/iu;
+/** A Markdown heading, a label that ends in a colon, a list's name, a total and hashtags. */
+const CAPTIONS = [
+  /^#{1,6} /,
+  /^[^–—-]*:$/,
+  /^(track ?list(ing)?|playlist|setlist|artist - (title|song)|(title|song) - artist)$/i,
+  /^(total|runtime)( \w+)?[:\s]+\d+(:\d\d)+$/i,
+  /^(#\p{L}+ ?){2,}$/iu,
+];
+const SIDE_B_PREFIX = /^\W*side b\b/i;
 const EXPORTED_LINE = /^\d+\. (.+?) – (.+)$/;
 const DURATION_AFTER_TITLE = /[^–] \d+:\d\d$/;
 
 /** Returns the lines that may be songs, each with the side of the heading above it. */
 function assignSides(lines: readonly string[]): SectionLine[] {
   const sectionLines: SectionLine[] = [];
+  // "Side A - Morning" may be an artist and a title, unless a Side B follows.
+  const hasSideB = lines.some((line) => SIDE_B_PREFIX.test(line));
   let side: Side | undefined;
   for (const text of lines.map((line) => line.trim())) {
-    const headingSide = parseSideHeading(text);
+    const headingSide = parseSideHeading(hasSideB ? text.replace(FIELD_SEPARATOR, ':') : text);
     if (headingSide) {
       side = headingSide;
     } else if (text && !WATERMARK.test(text)) {
@@ -73,10 +83,11 @@ function resolvePreamble(lines: readonly SongLine[]): readonly SongLine[] {
 
 /** Removes the plain text around a bulleted or numbered list, and a title set apart above songs. */
 function removeProse(lines: readonly SongLine[], isFirstLineApart: boolean): readonly SongLine[] {
+  const canHaveTitle = isFirstLineApart && !lines[0]?.side && !lines[0]?.isListItem;
   if (lines.filter(({ isListItem }) => isListItem).length >= Math.max(2, lines.length / 3)) {
-    return lines.filter(isFormattedAsSong);
+    return lines.slice(canHaveTitle ? 1 : 0).filter(isFormattedAsSong);
   }
-  const hasTitle = isFirstLineApart && !lines[0]?.side && lines.findIndex(isFormattedAsSong) === 1;
+  const hasTitle = canHaveTitle && lines.findIndex(isFormattedAsSong) === 1;
   return hasTitle ? lines.slice(1) : lines;
 }
 
@@ -86,7 +97,9 @@ function isFirstLineSetApart(lines: readonly string[]): boolean {
 }
 
 function parseFreeForm(lines: readonly string[]): TracklistEntry[] {
-  const sectionLines = assignSides(lines).filter(({ text }) => !CAPTION.test(text));
+  const sectionLines = assignSides(lines).filter(
+    ({ text }) => !CAPTIONS.some((caption) => caption.test(text))
+  );
   const format = detectListFormat(sectionLines.map(({ text }) => text));
   const songLines = sectionLines.map(({ text, side }) => {
     const songLine = parseSongLine(text, format);
