@@ -26,8 +26,14 @@ function serializeDrawing({ bounds, layers }: Drawing): string {
   const pathElements = layers
     .flatMap(({ shapes }) => shapes)
     .map(
-      ({ d, fill, stroke, strokeWidth = 0 }) => `<path d="${d}" fill="${resolvePaint(fill)}"
-        stroke="${resolvePaint(stroke)}" stroke-width="${strokeWidth}"/>`
+      ({
+        d,
+        fill,
+        stroke,
+        strokeWidth = 0,
+        transform = '',
+      }) => `<path d="${d}" fill="${resolvePaint(fill)}"
+        stroke="${resolvePaint(stroke)}" stroke-width="${strokeWidth}" transform="${transform}"/>`
     );
   return `<svg viewBox="${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}">
     ${gradients.map(serializeGradient).join('')}${pathElements.join('')}</svg>`;
