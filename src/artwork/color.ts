@@ -2,6 +2,7 @@ import { LIGHT_LABEL } from '@/constants/designs';
 
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 const CHANNEL_INDEXES = [0, 1, 2];
+const MIN_TEXT_CONTRAST_RATIO = 4.5;
 
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
@@ -39,10 +40,9 @@ export function darkenColor(color: string, ratio: number): string {
   return mixColors(color, BLACK, ratio);
 }
 
-/** Returns the label paper or ink color, whichever contrasts more with `backgroundColor`. */
+/** Returns a color that is legible on `backgroundColor`, preferring the label's paper and ink. */
 export function getForegroundColor(backgroundColor: string): string {
-  const { paper, ink } = LIGHT_LABEL;
-  return getContrastRatio(paper, backgroundColor) >= getContrastRatio(ink, backgroundColor)
-    ? paper
-    : ink;
+  const isLegible = (color: string): boolean =>
+    getContrastRatio(color, backgroundColor) >= MIN_TEXT_CONTRAST_RATIO;
+  return [LIGHT_LABEL.paper, LIGHT_LABEL.ink, WHITE].find(isLegible) ?? BLACK;
 }

@@ -15,9 +15,12 @@ type InkExtent = { above: number; below: number };
 const WORD_BREAK_MIN_GAIN = 1.1;
 const CHARACTER_BREAK_MIN_GAIN = 1.5;
 
+/** Keeps two lines of a compact font from filling the box edge to edge. */
+const TWO_LINE_SIZE_FACTOR = 0.7;
+
 /** Allows for kerning and for glyphs that overhang their advance width. */
 const HORIZONTAL_MARGIN_EM = 0.5;
-const LINE_GAP_EM = 0.14;
+const LINE_GAP_EM = 0.16;
 const DIACRITIC_HEIGHT_EM = 0.25;
 const FALLBACK_DESCENDER_EM = 0.3;
 
@@ -56,7 +59,7 @@ function layOutLines(lines: string[], { box, fontFamily, maxFontSize }: TextFram
   const linePitchEm = above + below + LINE_GAP_EM;
   const widthEm = Math.max(0, ...lines.map((line) => measureTextWidth(line, fontFamily)));
   const fontSize = Math.min(
-    maxFontSize,
+    lines.length > 1 ? maxFontSize * TWO_LINE_SIZE_FACTOR : maxFontSize,
     box.width / (widthEm + HORIZONTAL_MARGIN_EM),
     box.height / (lines.length * linePitchEm - LINE_GAP_EM)
   );

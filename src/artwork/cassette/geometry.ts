@@ -16,7 +16,7 @@ export const LABEL: Rect = { x: 5.9, y: 5.6, width: 88.6, height: 41 };
 export const LABEL_CUTOUT: Rect = { x: 19.4, y: 21, width: 61.6, height: 16 };
 export const WINDOW = insetRect(LABEL_CUTOUT, 1.1);
 
-export const TITLE_BOX: Rect = { x: 10, y: 7.1, width: 80.4, height: 13.4 };
+export const TITLE_BOX: Rect = { x: 10, y: 7.2, width: 80.4, height: 12.9 };
 export const DEDICATION_BOX: Rect = { x: 9, y: 39.6, width: 82.4, height: 6.4 };
 export const RUNTIME_BOX: Rect = { x: 82.2, y: 25.8, width: 11.2, height: 7 };
 

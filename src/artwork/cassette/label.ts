@@ -26,6 +26,10 @@ const SIDE_LETTER_PATHS: Record<Side, string> = {
   B: 'M10.4,26H13C15.2,26 15.3,28.3 14.1,28.85C15.7,29.3 15.6,32 13.2,32H10.4ZM11.8,27.15V28.4H12.8C13.7,28.4 13.7,27.15 12.8,27.15ZM11.8,29.45V30.85H13C14,30.85 14,29.45 13,29.45Z',
 };
 
+const RULED_LINES_PATH = [18.6, 44.8]
+  .map((y) => `M${TITLE_BOX.x},${y}h${TITLE_BOX.width}`)
+  .join('');
+
 const RECESS_STOPS = createLightStops([
   [0, -0.34],
   [0.9, -0.14],
@@ -68,7 +72,7 @@ export function drawLabel(design: Design, stripeColor: string, side: Side): Shap
       fill: createVerticalGradient(LABEL, RECESS_STOPS),
     },
     { d: createLabelPath(LABEL), fill: createVerticalGradient(LABEL, paperStops) },
-    { d: `M${TITLE_BOX.x},18.2h${TITLE_BOX.width}`, stroke: ink, strokeWidth: 0.16, opacity: 0.18 },
+    { d: RULED_LINES_PATH, stroke: ink, strokeWidth: 0.16, opacity: 0.18 },
     ...drawStripes(stripeColor),
     { d: SIDE_LETTER_PATHS[side], fill: getForegroundColor(stripeColor) },
     { d: cutoutPath, fill: createVerticalGradient(LABEL_CUTOUT, rimStops) },

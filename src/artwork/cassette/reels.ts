@@ -20,7 +20,7 @@ const HUB_RADIUS = 5.7;
 const HUB_COLOR = '#F7F3E8';
 const INTERIOR_COLOR = '#0C0B0D';
 const TEETH_PATH = repeatRadially('M-0.68,-4.3L0.68,-4.3L0.52,-2.75L-0.52,-2.75Z', 6);
-/** The tape clamp breaks the hub's sixfold symmetry, which makes its direction of rotation visible. */
+/** The tape clamp breaks the hub's sixfold symmetry, which shows its direction of rotation. */
 const CLAMP_PATH = 'M1.3,-5.25Q2.85,-4.9 3.9,-3.75L3.3,-3.17Q2.4,-4.15 1.1,-4.44Z';
 
 export const WINDOW_PATH = createRoundedRectPath(WINDOW, WINDOW.height / 2);

@@ -103,7 +103,7 @@ function drawHead(shellColor: string): Shape[] {
   ];
 }
 
-/** The light inner stroke separates a dark shell from black, and the outline a pale one from white. */
+/** The inner stroke separates a dark shell from black, and the outline a pale one from white. */
 function drawBevel(shellColor: string): Shape[] {
   const createOutline = (inset: number): string =>
     createRoundedRectPath(insetRect(SHELL, inset), SHELL_CORNER_RADIUS - inset);
@@ -118,7 +118,7 @@ function drawBevel(shellColor: string): Shape[] {
   );
   return [
     { d: createOutline(0.5), stroke: lighting, strokeWidth: 1 },
-    { d: createOutline(0.4), stroke: WHITE, strokeWidth: 0.36, opacity: 0.2 },
+    { d: createOutline(0.4), stroke: WHITE, strokeWidth: 0.45, opacity: 0.26 },
     { d: createOutline(0.1), stroke: darkenColor(shellColor, 0.32), strokeWidth: 0.24 },
   ];
 }

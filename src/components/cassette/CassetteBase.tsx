@@ -13,7 +13,7 @@ import {
 import type { Drawing } from '@/src/artwork/drawing';
 
 import { FittedText } from './FittedText';
-import { getFrameStyle } from './layout';
+import { ARTWORK_ROOT_STYLE, getFrameStyle } from './layout';
 import { PositionedDrawing } from './PositionedDrawing';
 
 type CassetteBaseProps = {
@@ -41,7 +41,7 @@ export function CassetteBase({
   const font = getLabelFont(fontId);
 
   return (
-    <View aria-hidden style={{ width, height: getCassetteHeight(width), pointerEvents: 'none' }}>
+    <View aria-hidden style={{ width, height: getCassetteHeight(width), ...ARTWORK_ROOT_STYLE }}>
       <View
         style={{
           ...getFrameStyle({ ...SHELL, x: -CASSETTE_BOUNDS.x }, scale),

@@ -11,6 +11,8 @@ type FittedTextProps = TextFrame & { text: string; color: string; scale: number 
 const LINE_HEIGHT_EM = 2.2;
 /** `adjustsFontSizeToFit` shrinks text to its minimum if pixel rounding makes the line overflow. */
 const HEIGHT_TOLERANCE_MM = 2;
+/** `adjustsFontSizeToFit` can enlarge smaller text to this many points, which truncates it. */
+const MIN_ADJUSTED_FONT_SIZE = 4;
 
 /** Uses `Text` because Android's SVG text does not join Arabic letters. */
 export const FittedText = memo(function FittedText({
@@ -28,7 +30,7 @@ export const FittedText = memo(function FittedText({
       {lines.map((line, index) => (
         <Text
           key={index}
-          adjustsFontSizeToFit
+          adjustsFontSizeToFit={fontSize * scale >= MIN_ADJUSTED_FONT_SIZE}
           allowFontScaling={false}
           numberOfLines={1}
           style={{

@@ -15,6 +15,7 @@ import {
   getCassetteHeight,
   getCassetteScale,
   SHELL,
+  SHELL_CORNER_RADIUS,
   SHELL_THICKNESS,
 } from '@/src/artwork/cassette/geometry';
 import { darkenColor, lightenColor } from '@/src/artwork/color';
@@ -76,12 +77,12 @@ function RotatingFace({ angle, isActive, ...faceProps }: RotatingFaceProps): Rea
   );
 }
 
-/** The shell's narrow side. React Native has no `translateZ`, so its projection is computed here. */
+/** The shell's narrow side. React Native has no `translateZ`, so this computes its projection. */
 function ShellEdge({ angle, designId, width }: ShellEdgeProps): ReactElement {
   const { shellColor } = getDesign(designId);
   const scale = getCassetteScale(width);
   const style = useAnimatedStyle(() => {
-    const radius = SHELL.width / 2;
+    const radius = (SHELL.width - SHELL_CORNER_RADIUS) / 2;
     const sine = Math.sin(angle.get());
     const magnification = CAMERA_DISTANCE_MM / (CAMERA_DISTANCE_MM - radius * sine);
     return {

@@ -8,7 +8,7 @@ import { CURL_DRAWING, drawPaperPieces, PAPER, PAPER_MARGIN } from '@/src/artwor
 import { drawRibbonPieces } from '@/src/artwork/gift/ribbon';
 
 import { GiftTag } from './GiftTag';
-import { getFrameStyle } from './layout';
+import { ARTWORK_ROOT_STYLE, getFrameStyle } from './layout';
 import { MotionLayer } from './MotionLayer';
 import { PositionedDrawing } from './PositionedDrawing';
 import { REDUCED_UNWRAP_MOTION, UNWRAP_MOTIONS } from './unwrapMotions';
@@ -59,7 +59,7 @@ export const GiftWrap = memo(function GiftWrap({
       aria-hidden
       style={{
         ...getFrameStyle({ ...PAPER, x: -PAPER_MARGIN, y: -PAPER_MARGIN }, scale),
-        pointerEvents: 'none',
+        ...ARTWORK_ROOT_STYLE,
       }}>
       <MotionLayer
         motion={REDUCED_UNWRAP_MOTION}

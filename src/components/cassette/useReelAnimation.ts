@@ -25,7 +25,7 @@ type ReelAnimation = {
 const reduceMotion = ReduceMotion.Never;
 const WIND_TIMING = { duration: 900, easing: Easing.inOut(Easing.sin), reduceMotion };
 
-/** More would turn an empty hub over 30° per frame, at which its six teeth appear to run backward. */
+/** Keeps a hub under 30° per frame, above which its six teeth appear to run backward. */
 const WIND_LENGTH_MM = 160;
 
 /** Reads `degrees` on the UI thread: from a stale angle, every repetition would end with a jump. */
