@@ -56,10 +56,15 @@ function convertHslToRgb(hue: number, saturation: number, lightness: number): nu
 function buildArtworkUrl(seed: string): string {
   const hash = computeCrc32(new TextEncoder().encode(seed));
   const startHue = hash % 360;
+  const endHue = startHue + ((hash >>> 24) % 2 ? 65 : 295);
+  const startColor = convertHslToRgb(startHue, 0.62, 0.76);
+  const endColor = convertHslToRgb(endHue, 0.5, 0.22 + ((hash >>> 26) % 4) * 0.08);
   const horizontalWeight = ((hash >>> 16) % 5) / 6;
   const png = encodePng((x, y) => {
     const progress = (horizontalWeight * x + (1 - horizontalWeight) * y) / (SIZE_PX - 1);
-    return convertHslToRgb(startHue + 360 - 50 * progress, 0.68, 0.7 - 0.32 * progress);
+    return startColor.map((start, channel) =>
+      Math.round(start + ((endColor[channel] ?? start) - start) * progress)
+    );
   });
   return `data:image/png;base64,${btoa(String.fromCharCode(...png))}`;
 }
