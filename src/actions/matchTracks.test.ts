@@ -121,6 +121,16 @@ describe.each([
     expect(fake.requests).toHaveLength(18);
   });
 
+  it('sends no further request after a failure', async () => {
+    const tracks = (await loadFullTapeTracks(source)).map(removeIsrc);
+    const { client, fake } = await createConnectedHarness(target);
+    fake.enableFault('rateLimited', { retryAfterSeconds: 3600 });
+
+    await matchTracks(client, tracks);
+
+    expect(fake.requests).toHaveLength(6);
+  });
+
   it('sends no further request after cancellation', async () => {
     const tracks = (await loadFullTapeTracks(source)).map(removeIsrc);
     const { client, fake } = await createConnectedHarness(target);
