@@ -41,6 +41,7 @@ export function createCardStyle(tape: JCardTape, isInkSaving: boolean): CardStyl
   const accentCandidates = createRange(MIX_STEP_COUNT).map((step) =>
     mixColors(stripe, ink, step / MIX_STEP_COUNT)
   );
+  const accentRule = findContrastingColor(accentCandidates, paper, RULE_CONTRAST_RATIO) ?? ink;
   return {
     design,
     font: getLabelFont(tape.fontId),
@@ -49,10 +50,11 @@ export function createCardStyle(tape: JCardTape, isInkSaving: boolean): CardStyl
     ink,
     secondaryInk: mixColors(ink, paper, 0.2),
     accentInk: findContrastingColor(accentCandidates, paper) ?? ink,
-    accentRule: findContrastingColor(accentCandidates, paper, RULE_CONTRAST_RATIO) ?? ink,
+    accentRule,
     rule: mixColors(ink, paper, 0.65),
-    stripe,
-    // An ink-saving stripe is only an outline. Black is legible wherever white is not.
+    // An ink-saving stripe is only an outline.
+    stripe: isInkSaving ? accentRule : stripe,
+    // Black is legible wherever white is not.
     stripeInk: findContrastingColor([paper, ink, WHITE], isInkSaving ? paper : stripe) ?? BLACK,
   };
 }

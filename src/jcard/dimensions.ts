@@ -1,3 +1,5 @@
+import type { Rect } from '@/src/artwork/paths';
+
 import type { Panel, PanelId } from './types';
 
 export function convertPtToMm(lengthPt: number): number {
@@ -18,13 +20,13 @@ function createPanel(id: PanelId, width: number, previous?: Panel): Panel {
   return { id, x: previous ? previous.x + previous.width : 0, y: 0, width, height: CARD_HEIGHT };
 }
 
-// Card coordinates: the origin is the top left corner of the trimmed card.
 export const FLAP = createPanel('flap', 25.4);
 export const SPINE = createPanel('spine', 12.7, FLAP);
 export const FRONT = createPanel('front', 65.1, SPINE);
 const FIRST_FOLD_OUT = createPanel('firstFoldOut', 63.5, FRONT);
 export const FOLD_OUTS = [FIRST_FOLD_OUT, createPanel('secondFoldOut', 61.5, FIRST_FOLD_OUT)];
 
-export function sumPanelWidths(panels: readonly Panel[]): number {
-  return panels.reduce((totalWidth, panel) => totalWidth + panel.width, 0);
+export function getTrimRect(panels: readonly Panel[]): Rect {
+  const width = panels.reduce((totalWidth, panel) => totalWidth + panel.width, 0);
+  return { x: 0, y: 0, width, height: CARD_HEIGHT };
 }

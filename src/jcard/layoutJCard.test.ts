@@ -127,9 +127,10 @@ describe('layoutJCard', () => {
   });
 
   it.each(['a4', 'letter'])('keeps the widest card 10 mm inside %s paper', async (paperId) => {
-    const { page, printedArea } = await buildJCardLayout(buildMaximumTape('W'), { paperId });
+    const { page, drawing } = await buildJCardLayout(buildMaximumTape('W'), { paperId });
 
-    expect(Math.min(printedArea.x, printedArea.y)).toBeGreaterThan(10);
-    expect(printedArea.y + printedArea.height).toBeLessThan(page.height - 10);
+    const { x, y, height } = drawing.bounds;
+    const margins = [x - page.x, y - page.y, page.y + page.height - (y + height)];
+    expect(Math.min(...margins)).toBeGreaterThan(10);
   });
 });

@@ -1,6 +1,6 @@
 import type { FontFamily } from '@/src/theme/fontAssets';
 
-import { createElement, escapeMarkup } from './svg';
+import { escapeMarkup, renderElement, renderLayers } from './svg';
 import type { JCardLayout, TextRun, TextSpan } from './types';
 
 export type EmbeddedFont = { fontFamily: FontFamily; base64: string };
@@ -26,7 +26,7 @@ function renderFontFace({ fontFamily, base64 }: EmbeddedFont): string {
 
 function renderSpan({ text, fontFamily, color }: TextSpan): string {
   const attributes = { 'font-family': `${fontFamily},sans-serif`, fill: color };
-  return createElement('tspan', attributes, escapeMarkup(text));
+  return renderElement('tspan', attributes, [escapeMarkup(text)]);
 }
 
 function renderTextRun(run: TextRun): string {
@@ -37,15 +37,17 @@ function renderTextRun(run: TextRun): string {
     'text-anchor': TEXT_ANCHORS[run.align],
     ...(run.isWidthFixed && { textLength: run.width / scale, lengthAdjust: 'spacingAndGlyphs' }),
   };
-  return createElement('text', attributes, run.spans.map(renderSpan).join(''));
+  return renderElement('text', attributes, run.spans.map(renderSpan));
 }
 
 /** Returns a self-contained HTML document. `fonts` are those that `listFontFamilies` names. */
 export function renderJCardHtml(layout: JCardLayout, fonts: readonly EmbeddedFont[]): string {
-  const { page, printedArea, artwork, textRuns } = layout;
+  const { page, drawing, textRuns } = layout;
   // An image as tall as the page can round up to a second, blank page.
-  const viewBox = `0 0 ${page.width} ${printedArea.y + printedArea.height}`;
-  const image = createElement('svg', { viewBox }, artwork + textRuns.map(renderTextRun).join(''));
+  const height = drawing.bounds.y + drawing.bounds.height - page.y;
+  const viewBox = `${page.x} ${page.y} ${page.width} ${height}`;
+  const elements = [...renderLayers(drawing.layers), ...textRuns.map(renderTextRun)];
+  const image = renderElement('svg', { viewBox }, elements);
   const style = fonts.map(renderFontFace).join('') + PAGE_STYLE;
   return `<!DOCTYPE html><html><head><meta charset="utf-8"><style>${style}</style></head><body>${image}</body></html>`;
 }

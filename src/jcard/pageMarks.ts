@@ -1,14 +1,15 @@
 import { createPolylinePath, createRange, type Point, type Rect } from '@/src/artwork/paths';
 
 import { BLEED, HAIRLINE_WIDTH } from './dimensions';
-import { mergeDrawings, translateDrawing } from './drawing';
-import { createElement, strokePath } from './svg';
+import { mergeGraphics, translateGraphic } from './graphic';
 import { createBoldSpan, createRegularSpan, createTextRun } from './text/textRuns';
-import type { Drawing, JCardLabels, Panel, PaperId } from './types';
+import type { Graphic, JCardLabels, Panel, PaperId } from './types';
 
 const MARK_COLOR = '#222222';
 const MARK_OFFSET = BLEED + 1;
 const MARK_LENGTH = 4;
+const DASH_OFFSETS = [0, 1.5, 3];
+const DASH_LENGTH = 1;
 /** How far the marks reach beyond the trim. */
 const MARK_EXTENT = MARK_OFFSET + MARK_LENGTH;
 
@@ -22,11 +23,23 @@ function createSegmentPath(start: Point, deltaX: number, deltaY: number): string
   return createPolylinePath([start, { x: start.x + deltaX, y: start.y + deltaY }]);
 }
 
-function createVerticalMarksPath(x: number, trim: Rect): string {
+function createVerticalMarksPath(
+  x: number,
+  trim: Rect,
+  offset = MARK_OFFSET,
+  length = MARK_LENGTH
+): string {
   return (
-    createSegmentPath({ x, y: trim.y - MARK_OFFSET }, 0, -MARK_LENGTH) +
-    createSegmentPath({ x, y: trim.y + trim.height + MARK_OFFSET }, 0, MARK_LENGTH)
+    createSegmentPath({ x, y: trim.y - offset }, 0, -length) +
+    createSegmentPath({ x, y: trim.y + trim.height + offset }, 0, length)
   );
+}
+
+function createFoldMarksPath(x: number, trim: Rect): string {
+  const dashes = DASH_OFFSETS.map((dashOffset) =>
+    createVerticalMarksPath(x, trim, MARK_OFFSET + dashOffset, DASH_LENGTH)
+  );
+  return dashes.join('');
 }
 
 function createHorizontalMarksPath(y: number, trim: Rect): string {
@@ -37,17 +50,16 @@ function createHorizontalMarksPath(y: number, trim: Rect): string {
 }
 
 /** Draws solid crop marks at the corners and dashed fold marks between the panels. */
-export function drawMarks(trim: Rect, panels: Panel[]): Drawing {
+export function drawMarks(trim: Rect, panels: Panel[]): Graphic {
   const cropMarks = [
     createVerticalMarksPath(trim.x, trim),
     createVerticalMarksPath(trim.x + trim.width, trim),
     createHorizontalMarksPath(trim.y, trim),
     createHorizontalMarksPath(trim.y + trim.height, trim),
   ];
-  const foldMarks = panels.slice(1).map((panel) => createVerticalMarksPath(panel.x, trim));
-  const strokeMarks = (paths: string[]): string => strokePath(paths.join(''), MARK_COLOR, 0.2);
-  const dashedMarks = createElement('g', { 'stroke-dasharray': '1 0.5' }, strokeMarks(foldMarks));
-  return { artwork: strokeMarks(cropMarks) + dashedMarks, textRuns: [] };
+  const foldMarks = panels.slice(1).map((panel) => createFoldMarksPath(panel.x, trim));
+  const d = [...cropMarks, ...foldMarks].join('');
+  return { shapes: [{ d, stroke: MARK_COLOR, strokeWidth: 0.2 }], textRuns: [] };
 }
 
 function getTickLength(position: number): number {
@@ -57,20 +69,20 @@ function getTickLength(position: number): number {
   return position % 5 === 0 ? 2 : 1.2;
 }
 
-function drawRuler(labels: JCardLabels): Drawing {
+function drawRuler(labels: JCardLabels): Graphic {
   const ticks = createRange(RULER_LENGTH + 1).map((x) =>
     createSegmentPath({ x, y: HEADING_BASELINE }, 0, -getTickLength(x))
   );
   const edge = createSegmentPath({ x: 0, y: HEADING_BASELINE }, RULER_LENGTH, 0);
   const caption = createRegularSpan(labels.formatRulerLength(RULER_LENGTH), MARK_COLOR);
   return {
-    artwork: strokePath(edge + ticks.join(''), MARK_COLOR, HAIRLINE_WIDTH),
+    shapes: [{ d: edge + ticks.join(''), stroke: MARK_COLOR, strokeWidth: HAIRLINE_WIDTH }],
     textRuns: [createTextRun([caption], { ...CAPTION, x: RULER_LENGTH, align: 'right' })],
   };
 }
 
 /** Draws the printing instructions, and the ruler that shows whether the page was scaled. */
-export function drawFooter(trim: Rect, paperId: PaperId, labels: JCardLabels): Drawing {
+export function drawFooter(trim: Rect, paperId: PaperId, labels: JCardLabels): Graphic {
   const heading = [
     createBoldSpan(labels.printScale, MARK_COLOR),
     createRegularSpan(` · ${labels.formatPaper(paperId)}`, MARK_COLOR),
@@ -79,8 +91,8 @@ export function drawFooter(trim: Rect, paperId: PaperId, labels: JCardLabels): D
     createTextRun(heading, { x: 0, y: HEADING_BASELINE, fontSize: 4 }),
     createTextRun([createRegularSpan(labels.instructions, MARK_COLOR)], { ...CAPTION, x: 0 }),
   ];
-  const ruler = translateDrawing(drawRuler(labels), { x: trim.width - RULER_LENGTH, y: 0 });
-  return translateDrawing(mergeDrawings([{ artwork: '', textRuns }, ruler]), {
+  const ruler = translateGraphic(drawRuler(labels), { x: trim.width - RULER_LENGTH, y: 0 });
+  return translateGraphic(mergeGraphics([{ shapes: [], textRuns }, ruler]), {
     x: trim.x,
     y: trim.y + trim.height + FOOTER_OFFSET,
   });

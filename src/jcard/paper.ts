@@ -17,7 +17,9 @@ export function getDefaultPaperId(regionCode: string): PaperId {
   return LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4';
 }
 
-export function getPageRect(paperId: PaperId): Rect {
-  const { widthPt, heightPt } = PAPER_SIZES[paperId];
-  return { x: 0, y: 0, width: convertPtToMm(widthPt), height: convertPtToMm(heightPt) };
+/** Returns the page that has `trim` in its center. */
+export function getPageRect(paperId: PaperId, trim: Rect): Rect {
+  const width = convertPtToMm(PAPER_SIZES[paperId].widthPt);
+  const height = convertPtToMm(PAPER_SIZES[paperId].heightPt);
+  return { x: (trim.width - width) / 2, y: (trim.height - height) / 2, width, height };
 }

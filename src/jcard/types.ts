@@ -1,8 +1,10 @@
+import type { Drawing, Shape } from '@/src/artwork/drawing';
 import type { Point, Rect } from '@/src/artwork/paths';
 import type { Side, TapeDetails, TrackEntry } from '@/src/tape/types';
 import type { FontFamily } from '@/src/theme/fontAssets';
 
-// Every length in this directory is in millimeters unless its name ends in `Pt` or `Em`.
+// Every length in this directory is in millimeters unless its name ends in `Pt` or `Em`. The origin
+// is the top left corner of the trimmed card.
 
 export type JCardTrack = Pick<TrackEntry, 'side' | 'title' | 'artist' | 'durationMs'>;
 
@@ -48,15 +50,16 @@ export type TextRun = Point & {
   isWidthFixed: boolean;
 };
 
-/** SVG elements that hold no text, and the text to draw over them. */
-export type Drawing = { artwork: string; textRuns: TextRun[] };
+/** Shapes, and the text to draw over them. */
+export type Graphic = { shapes: Shape[]; textRuns: TextRun[] };
 
-/** The whole sheet, in page coordinates. The preview and the PDF both draw it. */
-export type JCardLayout = Drawing & {
+/** The whole sheet. The preview and the PDF both draw it. */
+export type JCardLayout = {
   paperId: PaperId;
   page: Rect;
-  /** The part of `page` that has ink on it: the card, its marks and the instructions. */
-  printedArea: Rect;
   trim: Rect;
   panels: Panel[];
+  /** Its `bounds` hold everything that is printed: the card, its marks and the instructions. */
+  drawing: Drawing;
+  textRuns: TextRun[];
 };

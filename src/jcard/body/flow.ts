@@ -1,10 +1,10 @@
-import { mergeDrawings, translateDrawing } from '../drawing';
-import type { Drawing } from '../types';
+import { mergeGraphics, translateGraphic } from '../graphic';
+import type { Graphic } from '../types';
 
 export type FrameSize = { width: number; height: number };
 
 /** Content that is never divided between frames. Only the rows of a fitting layout are drawn. */
-export type Row = { height: number; draw(): Drawing };
+export type Row = { height: number; draw(): Graphic };
 
 /** A side's tracks or the liner notes: items that are read into rows of a frame's width. */
 export type Section = {
@@ -28,8 +28,8 @@ export function addHeading(section: Section, createHeading: (width: number) => R
         return { row, nextIndex };
       }
       const heading = createHeading(width);
-      const draw = (): Drawing =>
-        mergeDrawings([heading.draw(), translateDrawing(row.draw(), { x: 0, y: heading.height })]);
+      const draw = (): Graphic =>
+        mergeGraphics([heading.draw(), translateGraphic(row.draw(), { x: 0, y: heading.height })]);
       return { row: { height: heading.height + row.height, draw }, nextIndex };
     },
   };

@@ -28,7 +28,7 @@ export function createHeadingRow(
         textRuns.push(createTextRun([detailSpan], { ...placement, x: width, align: 'right' }));
       }
       const ruleStart = { x: 0, y: format.fontSize * RULE_OFFSET_EM };
-      return { artwork: drawRule(ruleStart, width, style.accentRule, 0.35), textRuns };
+      return { shapes: [drawRule(ruleStart, width, style.accentRule, 0.35)], textRuns };
     },
   };
 }

@@ -5,18 +5,18 @@ import { SIDES } from '@/src/tape/types';
 
 import type { CardStyle } from '../cardStyle';
 import { FLAP, FOLD_OUTS, STRIPES_TOP, TEXT_INSET } from '../dimensions';
-import { mergeDrawings, rotateDrawing, translateDrawing } from '../drawing';
+import { mergeGraphics, rotateGraphic, translateGraphic } from '../graphic';
 import { flowSections, type PlacedRow } from './flow';
 import { FORMATS, type Format } from './formats';
 import { createNotesSection, measureNotes } from './notesSection';
 import { measureTrack } from './trackLines';
 import { createTrackSection, type MeasuredSide } from './trackSection';
-import type { Drawing, JCardLabels, JCardTape, Panel } from '../types';
+import type { Graphic, JCardLabels, JCardTape, Panel } from '../types';
 
 /** `x` and `y` are where the first line starts; `width` is the length of a line. */
 type Frame = Rect & { isRotated: boolean };
 
-export type Body = { drawing: Drawing; foldOuts: Panel[]; isFlapUsed: boolean };
+export type Body = { graphic: Graphic; foldOuts: Panel[]; isFlapUsed: boolean };
 
 function createFrames(foldOuts: Panel[], { margin, usesFlap }: Format): Frame[] {
   const frames = foldOuts.map((panel) => ({ ...insetRect(panel, margin), isRotated: false }));
@@ -30,16 +30,16 @@ function createFrames(foldOuts: Panel[], { margin, usesFlap }: Format): Frame[] 
   return usesFlap ? [...frames, flapFrame] : frames;
 }
 
-function drawFrames(frames: Frame[], rows: PlacedRow[]): Drawing {
-  const frameDrawings = frames.map((frame, frameIndex) => {
-    const drawing = mergeDrawings(
+function drawFrames(frames: Frame[], rows: PlacedRow[]): Graphic {
+  const frameGraphics = frames.map((frame, frameIndex) => {
+    const graphic = mergeGraphics(
       rows
         .filter((row) => row.frameIndex === frameIndex)
-        .map((row) => translateDrawing(row.draw(), { x: 0, y: row.y }))
+        .map((row) => translateGraphic(row.draw(), { x: 0, y: row.y }))
     );
-    return translateDrawing(frame.isRotated ? rotateDrawing(drawing) : drawing, frame);
+    return translateGraphic(frame.isRotated ? rotateGraphic(graphic) : graphic, frame);
   });
-  return mergeDrawings(frameDrawings);
+  return mergeGraphics(frameGraphics);
 }
 
 function measureSides(tape: JCardTape, labels: JCardLabels): MeasuredSide[] {
@@ -70,7 +70,7 @@ export function layoutBody(tape: JCardTape, labels: JCardLabels, style: CardStyl
     });
     if (rows) {
       const isFlapUsed = rows.some((row) => row.frameIndex === foldOuts.length);
-      return { drawing: drawFrames(frames, rows), foldOuts, isFlapUsed };
+      return { graphic: drawFrames(frames, rows), foldOuts, isFlapUsed };
     }
   }
   throw new RangeError(

@@ -39,7 +39,7 @@ function createNoteRow(
         align: isRtl ? 'right' : 'left',
         maxWidth: width,
       });
-      return { artwork: '', textRuns: text ? [run] : [] };
+      return { shapes: [], textRuns: text ? [run] : [] };
     },
   };
 }

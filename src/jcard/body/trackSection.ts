@@ -44,7 +44,7 @@ function createTrackRow(
   return {
     height: Math.max(lines.length, 1) * lineHeight + trackGapEm * fontSize,
     draw: () => ({
-      artwork: '',
+      shapes: [],
       textRuns: [
         createTextRun([numberSpan], { x: 0, y, fontSize }),
         ...lines.map((line, index) =>

@@ -4,7 +4,7 @@ import { formatDurationMs } from '@/src/utils/formatDurationMs';
 
 import type { CardStyle } from '../cardStyle';
 import { FRONT, MIN_FONT_SIZE } from '../dimensions';
-import { mergeDrawings } from '../drawing';
+import { mergeGraphics } from '../graphic';
 import { MAIN_STRIPE_CENTER_Y } from './reel';
 import { drawLabel, drawRule } from '../shapes';
 import { isRtlParagraph } from '../text/direction';
@@ -15,7 +15,7 @@ import {
   createTextRun,
   getCenteredBaseline,
 } from '../text/textRuns';
-import type { Drawing, JCardLabels, JCardTape, TextRun } from '../types';
+import type { Graphic, JCardLabels, JCardTape, TextRun } from '../types';
 
 type Dedication = { caption: string; name: string; height: number };
 
@@ -50,10 +50,10 @@ function measureDedication(caption: string, name: string, style: CardStyle): Ded
   return { caption, name, height: name ? Math.max(textHeight, MIN_DEDICATION_HEIGHT) : 0 };
 }
 
-function drawDedication(dedication: Dedication, top: number, style: CardStyle): Drawing {
+function drawDedication(dedication: Dedication, top: number, style: CardStyle): Graphic {
   const { caption, name, height } = dedication;
   if (!name) {
-    return { artwork: '', textRuns: [] };
+    return { shapes: [], textRuns: [] };
   }
   const captionRun = createTextRun([createBoldSpan(caption.toUpperCase(), style.accentInk)], {
     x: TEXT_LEFT,
@@ -71,7 +71,7 @@ function drawDedication(dedication: Dedication, top: number, style: CardStyle): 
     { font: style.font, color: style.ink, align: 'left', maxCapHeight: 2.7 }
   );
   return {
-    artwork: drawRule({ x: TEXT_LEFT, y: top }, TEXT_WIDTH, style.rule),
+    shapes: [drawRule({ x: TEXT_LEFT, y: top }, TEXT_WIDTH, style.rule)],
     textRuns: [captionRun, ...nameRuns],
   };
 }
@@ -101,18 +101,18 @@ function layoutSummary(tape: JCardTape, labels: JCardLabels, style: CardStyle): 
   );
 }
 
-export function drawFront(tape: JCardTape, labels: JCardLabels, style: CardStyle): Drawing {
+export function drawFront(tape: JCardTape, labels: JCardLabels, style: CardStyle): Graphic {
   const recipient = measureDedication(labels.to, tape.toLine, style);
   const sender = measureDedication(labels.from, tape.fromLine, style);
   const senderTop = TEXT_BOTTOM - sender.height;
   const recipientTop = senderTop - recipient.height;
-  return mergeDrawings([
+  return mergeGraphics([
     {
-      artwork: drawLabel(createLabelPath(LABEL), style),
+      shapes: [drawLabel(createLabelPath(LABEL), style)],
       textRuns: layoutTitle(tape.title, recipientTop, style),
     },
     drawDedication(recipient, recipientTop, style),
     drawDedication(sender, senderTop, style),
-    { artwork: '', textRuns: [layoutSummary(tape, labels, style)] },
+    { shapes: [], textRuns: [layoutSummary(tape, labels, style)] },
   ]);
 }

@@ -1,5 +1,6 @@
 import { LIGHT_LABEL } from '@/constants/designs';
 import { mixColors } from '@/src/artwork/color';
+import type { Shape } from '@/src/artwork/drawing';
 import {
   createCirclePath,
   createPolylinePath,
@@ -9,12 +10,12 @@ import {
 
 import type { CardStyle } from '../cardStyle';
 import { BLEED, FRONT, STRIPES_TOP } from '../dimensions';
-import { fillPath, strokePath } from '../svg';
 
 /** `tint` is the fraction of the paper color in the stripe. */
 type Stripe = { radius: number; width: number; tint: number };
 
 const HUB_RADIUS = 10.8;
+const GROOVE_RADIUS = 8.8;
 const BORE_RADIUS = 6.4;
 const TOOTH_PATH = 'M-0.95,-6.7L0.95,-6.7L0.95,-4.5L-0.95,-4.5Z';
 const OUTLINE_WIDTH = 0.35;
@@ -59,27 +60,30 @@ function createTangentPath(radius: number, layerIndex: number): string {
 function drawStripes(
   createPath: (radius: number, layerIndex: number) => string,
   style: CardStyle
-): string {
-  return (style.isInkSaving ? OUTLINED_STRIPES : SOLID_STRIPES)
-    .map(({ radius, width, tint }, index) =>
-      strokePath(createPath(radius, index), mixColors(style.stripe, style.paper, tint), width)
-    )
-    .join('');
+): Shape[] {
+  const stripes = style.isInkSaving ? OUTLINED_STRIPES : SOLID_STRIPES;
+  return stripes.map(({ radius, width, tint }, index) => ({
+    d: createPath(radius, index),
+    stroke: mixColors(style.stripe, style.paper, tint),
+    strokeWidth: width,
+  }));
 }
 
-function drawHub(style: CardStyle): string {
+function drawHub(style: CardStyle): Shape[] {
   const { paper, ink } = style.isInkSaving ? style : LIGHT_LABEL;
   return [
-    fillPath(createCirclePath(REEL_CENTER, HUB_RADIUS), paper),
-    strokePath(createCirclePath(REEL_CENTER, 8.8), mixColors(ink, paper, 0.65), 0.2),
-    fillPath(createCirclePath(REEL_CENTER, BORE_RADIUS), ink),
-    fillPath(transformPath(repeatRadially(TOOTH_PATH, 6), REEL_CENTER), paper),
-  ].join('');
+    { d: createRingPath(HUB_RADIUS), fill: paper },
+    { d: createRingPath(GROOVE_RADIUS), stroke: mixColors(ink, paper, 0.65), strokeWidth: 0.2 },
+    { d: createRingPath(BORE_RADIUS), fill: ink },
+    { d: transformPath(repeatRadially(TOOTH_PATH, 6), REEL_CENTER), fill: paper },
+  ];
 }
 
 /** Draws the stripes, which cross the flap and the spine and wind onto a hub on the front. */
-export function drawReel(style: CardStyle): string {
-  return (
-    drawStripes(createRingPath, style) + drawStripes(createTangentPath, style) + drawHub(style)
-  );
+export function drawReel(style: CardStyle): Shape[] {
+  return [
+    ...drawStripes(createRingPath, style),
+    ...drawStripes(createTangentPath, style),
+    ...drawHub(style),
+  ];
 }

@@ -5,16 +5,15 @@ import { formatDurationMs } from '@/src/utils/formatDurationMs';
 
 import type { CardStyle } from '../cardStyle';
 import { FLAP, STRIPES_TOP } from '../dimensions';
-import { mergeDrawings, translateDrawing } from '../drawing';
+import { mergeGraphics, translateGraphic } from '../graphic';
 import { drawRule } from '../shapes';
-import { fillPath } from '../svg';
 import {
   createBoldSpan,
   createRegularSpan,
   createTextRun,
   getCenteredBaseline,
 } from '../text/textRuns';
-import type { Drawing, JCardLabels, JCardTape, TextRun, TextSpan } from '../types';
+import type { Graphic, JCardLabels, JCardTape, TextRun, TextSpan } from '../types';
 
 const SUMMARY_HEIGHT = STRIPES_TOP / 2;
 const BADGE = { x: -5.5, y: 9, width: 11, height: 11 };
@@ -30,13 +29,16 @@ function drawSideSummary(
   side: Side,
   labels: JCardLabels,
   style: CardStyle
-): Drawing {
+): Graphic {
   const tracks = getSideTracks(tape, side);
   const trackCount = labels.formatTrackCount(tracks.length).toUpperCase();
+  const [fill, letterColor] = style.isInkSaving
+    ? [style.paper, style.ink]
+    : [style.ink, style.paper];
   return {
-    artwork: fillPath(createRoundedRectPath(BADGE, 1.8), style.ink),
+    shapes: [{ d: createRoundedRectPath(BADGE, 1.8), fill, stroke: style.ink, strokeWidth: 0.35 }],
     textRuns: [
-      centerSpan(createBoldSpan(side, style.paper), BADGE.y + BADGE.height / 2, 9),
+      centerSpan(createBoldSpan(side, letterColor), BADGE.y + BADGE.height / 2, 9),
       centerSpan(createBoldSpan(formatDurationMs(sumDurationsMs(tracks)), style.ink), 26, 5),
       centerSpan(createRegularSpan(trackCount, style.secondaryInk), 31, 2.6),
     ],
@@ -44,14 +46,14 @@ function drawSideSummary(
 }
 
 /** Draws each side's runtime and track count, for a flap that holds no tracks or liner notes. */
-export function drawSideSummaries(tape: JCardTape, labels: JCardLabels, style: CardStyle): Drawing {
+export function drawSideSummaries(tape: JCardTape, labels: JCardLabels, style: CardStyle): Graphic {
   const summaries = SIDES.map((side, index) =>
-    translateDrawing(drawSideSummary(tape, side, labels, style), {
+    translateGraphic(drawSideSummary(tape, side, labels, style), {
       x: FLAP.width / 2,
       y: index * SUMMARY_HEIGHT,
     })
   );
   const ruleStart = { x: RULE_INSET, y: SUMMARY_HEIGHT };
   const rule = drawRule(ruleStart, FLAP.width - 2 * RULE_INSET, style.rule);
-  return mergeDrawings([...summaries, { artwork: rule, textRuns: [] }]);
+  return mergeGraphics([...summaries, { shapes: [rule], textRuns: [] }]);
 }

@@ -3,12 +3,12 @@ import { sumDurationsMs } from '@/src/tape/sides';
 
 import type { CardStyle } from '../cardStyle';
 import { MIN_FONT_SIZE, SPINE, STRIPES_TOP, TEXT_INSET } from '../dimensions';
-import { mergeDrawings, rotateDrawing, translateDrawing } from '../drawing';
+import { mergeGraphics, rotateGraphic, translateGraphic } from '../graphic';
 import { MAIN_STRIPE_CENTER_Y } from './reel';
 import { drawLabel } from '../shapes';
 import { layoutLabelText } from '../text/labelText';
 import { createBoldSpan, createRegularSpan, createTextRun } from '../text/textRuns';
-import type { Drawing, JCardLabels, JCardTape } from '../types';
+import type { Graphic, JCardLabels, JCardTape } from '../types';
 
 // Before rotation: x runs down the spine and y across it.
 const LABEL: Rect = { x: 4.5, y: 2, width: STRIPES_TOP - 9, height: SPINE.width - 4 };
@@ -21,9 +21,9 @@ const TITLE_BOX: Rect = {
 
 const MS_PER_MINUTE = 60_000;
 
-function drawTitle(title: string, style: CardStyle): Drawing {
+function drawTitle(title: string, style: CardStyle): Graphic {
   const label = {
-    artwork: drawLabel(createRoundedRectPath(LABEL, 0.8), style),
+    shapes: [drawLabel(createRoundedRectPath(LABEL, 0.8), style)],
     textRuns: layoutLabelText(title, TITLE_BOX, {
       font: style.font,
       color: style.ink,
@@ -31,11 +31,11 @@ function drawTitle(title: string, style: CardStyle): Drawing {
       maxCapHeight: 4,
     }),
   };
-  return translateDrawing(rotateDrawing(label), { x: SPINE.x + SPINE.width, y: 0 });
+  return translateGraphic(rotateGraphic(label), { x: SPINE.x + SPINE.width, y: 0 });
 }
 
 /** Prints the runtime where the spine of a blank tape has its length. */
-function drawMinutes(tape: JCardTape, labels: JCardLabels, style: CardStyle): Drawing {
+function drawMinutes(tape: JCardTape, labels: JCardLabels, style: CardStyle): Graphic {
   const minuteCount = Math.max(1, Math.round(sumDurationsMs(tape.tracks) / MS_PER_MINUTE));
   const x = SPINE.x + SPINE.width / 2;
   const countRun = createTextRun([createBoldSpan(String(minuteCount), style.stripeInk)], {
@@ -53,9 +53,9 @@ function drawMinutes(tape: JCardTape, labels: JCardLabels, style: CardStyle): Dr
       align: 'center',
     }
   );
-  return { artwork: '', textRuns: [countRun, unitRun] };
+  return { shapes: [], textRuns: [countRun, unitRun] };
 }
 
-export function drawSpine(tape: JCardTape, labels: JCardLabels, style: CardStyle): Drawing {
-  return mergeDrawings([drawTitle(tape.title, style), drawMinutes(tape, labels, style)]);
+export function drawSpine(tape: JCardTape, labels: JCardLabels, style: CardStyle): Graphic {
+  return mergeGraphics([drawTitle(tape.title, style), drawMinutes(tape, labels, style)]);
 }

@@ -5,7 +5,7 @@ import { MIN_FONT_SIZE } from '../dimensions';
 import { embedDirection, isRtlParagraph } from './direction';
 import { splitGraphemes, type Grapheme } from './graphemes';
 import { wrapLines, type Line } from './lineBreaking';
-import { createTextRun } from './textRuns';
+import { ALIGN_RATIOS, createTextRun } from './textRuns';
 import type { TextAlign, TextRun } from '../types';
 
 type LabelTextStyle = { font: LabelFont; color: string; align: TextAlign; maxCapHeight: number };
@@ -71,7 +71,7 @@ export function layoutLabelText(text: string, box: Rect, style: LabelTextStyle):
   const graphemes = splitGraphemes(text, font.family);
   const { fontSize, lines } = fitText(graphemes, box, maxCapHeight / capHeightEm, lineHeightEm);
   const isRtl = isRtlParagraph(text);
-  const x = box.x + box.width * { left: 0, center: 0.5, right: 1 }[align];
+  const x = box.x + box.width * ALIGN_RATIOS[align];
 
   return lines.map((line, index) => {
     const offsetEm = (index - (lines.length - 1) / 2) * lineHeightEm + capHeightEm / 2;

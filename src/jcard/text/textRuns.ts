@@ -7,6 +7,9 @@ import type { TextAlign, TextRun, TextSpan } from '../types';
 /** `maxWidth` is the width of the box that a line of the user's text must stay in. */
 type RunPlacement = Point & { fontSize: number; align?: TextAlign; maxWidth?: number };
 
+/** Where a run's `x` lies along its width. */
+export const ALIGN_RATIOS: Record<TextAlign, number> = { left: 0, center: 0.5, right: 1 };
+
 const BODY_CAP_HEIGHT_EM = 0.71;
 
 export function createRegularSpan(text: string, color: string): TextSpan {
