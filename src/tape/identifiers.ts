@@ -24,3 +24,10 @@ export function getValidIsrc(track: Pick<CatalogTrack, 'isrc'>): string | undefi
   const isrc = track.isrc?.replaceAll('-', '').toUpperCase();
   return isrc && ISRC_PATTERN.test(isrc) ? isrc : undefined;
 }
+
+/** Whether two tracks have the same ID on one service, or the same ISRC. */
+export function isSameRecording(first: CatalogTrack, second: CatalogTrack): boolean {
+  const hasSameId =
+    first.service === second.service && first.serviceTrackId === second.serviceTrackId;
+  return hasSameId || (Boolean(first.isrc) && first.isrc === second.isrc);
+}

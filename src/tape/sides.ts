@@ -1,4 +1,4 @@
-import { MAX_TRACKS_PER_SIDE } from './limits';
+import { MAX_TRACKS_PER_SIDE, MAX_TRACKS_PER_TAPE } from './limits';
 import { SIDES, type Side } from './types';
 
 /** A stored tape or a share payload. */
@@ -24,8 +24,22 @@ export function getSideDurationMs(tape: TrackContainer<SideTrack>, side: Side): 
   return sumDurationsMs(getSideTracks(tape, side));
 }
 
+/** The fraction of the side's runtime that lies before the track at `position`. */
+export function getSideProgress(
+  tape: TrackContainer<SideTrack>,
+  side: Side,
+  position: number
+): number {
+  const elapsedMs = sumDurationsMs(getSideTracks(tape, side).slice(0, position));
+  return elapsedMs === 0 ? 0 : elapsedMs / getSideDurationMs(tape, side);
+}
+
 export function countFreeSlots(tape: TrackContainer<SideTrack>, side: Side): number {
   return MAX_TRACKS_PER_SIDE - getSideTracks(tape, side).length;
+}
+
+export function countFreeTapeSlots(tape: TrackContainer<SideTrack>): number {
+  return MAX_TRACKS_PER_TAPE - tape.tracks.length;
 }
 
 /** Returns `undefined` when the tape is full. */

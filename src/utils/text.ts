@@ -16,3 +16,26 @@ export function truncateText(text: string, maxLength: number): string {
   const isTooLong = countCodePoints(text) > maxLength;
   return replaceLoneSurrogates(isTooLong ? [...text].slice(0, maxLength).join('') : text);
 }
+
+/**
+ * Limits an input's `editedText` to `maxLength` by shortening what was inserted. Truncating the end
+ * would delete existing text when the user types in the middle of a full field.
+ */
+export function limitEditedText(
+  previousText: string,
+  editedText: string,
+  maxLength: number
+): string {
+  const previous = [...previousText];
+  const edited = [...replaceLoneSurrogates(editedText)];
+  const excessCount = Math.max(0, edited.length - maxLength);
+  const maxSuffixLength = Math.min(previous.length, maxLength);
+  let suffixLength = 0;
+  while (
+    suffixLength < maxSuffixLength &&
+    previous.at(-1 - suffixLength) === edited.at(-1 - suffixLength)
+  ) {
+    suffixLength += 1;
+  }
+  return edited.toSpliced(maxLength - suffixLength, excessCount).join('');
+}
