@@ -4,8 +4,16 @@ export const MIXTAPE_FILE_TYPE = {
   uti: 'app.dearside.mixtape',
 };
 
-export const TEXT_FILE_TYPE = { extension: 'txt', mimeType: 'text/plain', uti: 'public.plain-text' };
+export const TEXT_FILE_TYPE = {
+  extension: 'txt',
+  mimeType: 'text/plain',
+  uti: 'public.plain-text',
+};
 
 export const PNG_FILE_TYPE = { extension: 'png', mimeType: 'image/png', uti: 'public.png' };
 
-export const PDF_FILE_TYPE = { extension: 'pdf', mimeType: 'application/pdf', uti: 'com.adobe.pdf' };
+export const PDF_FILE_TYPE = {
+  extension: 'pdf',
+  mimeType: 'application/pdf',
+  uti: 'com.adobe.pdf',
+};

@@ -20,6 +20,8 @@ const LIGHT_PALETTE = {
   onFill: '#FFFFFF',
   /** The New Tape button. */
   fab: '#FF3B30',
+  /** Handwritten song notes. */
+  note: '#A8325E',
   premium: '#6B4700',
   premiumFill: '#FFE9B3',
   notice: '#2C2C2E',
@@ -47,6 +49,7 @@ const DARK_PALETTE: Palette = {
   success: '#30D158',
   onFill: '#FFFFFF',
   fab: '#FF453A',
+  note: '#F2B3C2',
   premium: '#FFD873',
   premiumFill: '#40320D',
   notice: '#3A3A3C',
@@ -54,3 +57,20 @@ const DARK_PALETTE: Palette = {
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
+
+/** In the dark appearance a sheet is one step lighter than the black screen behind it. */
+export const SHEET_PALETTES: Record<ColorScheme, Palette> = {
+  light: LIGHT_PALETTE,
+  dark: {
+    ...DARK_PALETTE,
+    grouped: '#1C1C1E',
+    cell: '#2C2C2E',
+    fill: '#3A3A3C',
+    raised: '#636366',
+    hairline: '#48484A',
+    secondary: '#AEAEB2',
+    accent: '#64B0FF',
+    destructive: '#FF8A84',
+    notice: '#48484A',
+  },
+};

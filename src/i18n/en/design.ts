@@ -1,0 +1,26 @@
+export const design = {
+  title: 'Design',
+  tiers: { classic: 'Classic', premium: 'Premium finishes', occasion: 'Occasion drops' },
+  lockedLabel: '{{name}}, locked',
+  labelFont: 'Label font',
+  fonts: {
+    marker: 'Marker',
+    handwriting: 'Handwriting',
+    typewriter: 'Typewriter',
+    script: 'Script',
+    condensed: 'Condensed',
+    pixel: 'Pixel',
+  },
+  stripe: 'Stripe',
+  stripes: {
+    orange: 'Orange',
+    pink: 'Pink',
+    yellow: 'Yellow',
+    teal: 'Teal',
+    blue: 'Blue',
+    plum: 'Plum',
+    charcoal: 'Charcoal',
+  },
+  customStripe: 'Custom',
+  customStripeTitle: 'Stripe colour',
+} as const;

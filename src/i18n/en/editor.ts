@@ -1,0 +1,43 @@
+export const editor = {
+  preview: 'Preview',
+  addTracks: 'Add Tracks',
+  addToSide: 'Add to Side {{side}}',
+  sideFull: 'Side full — flip to the other side',
+  tapeFull: 'Tape full',
+  moveRejected: 'Side {{side}} is full',
+  fields: {
+    title: { label: 'Title', accessibilityLabel: 'Title', placeholder: '$t(common.untitledTape)' },
+    toLine: { label: 'To', accessibilityLabel: 'To', placeholder: 'Who is it for?' },
+    fromLine: { label: 'From', accessibilityLabel: 'From', placeholder: 'Your name' },
+    linerNotes: {
+      label: 'Notes',
+      accessibilityLabel: 'Liner notes',
+      placeholder: 'Write your liner notes',
+    },
+  },
+  sideSummary: '{{trackCount}}/{{maxCount}} · {{runtime}}',
+  track: {
+    hint: 'Opens the note for this song',
+    gestures: 'Tap a song to say why it is here. Drag to reorder, swipe to delete.',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moveToOtherSide: 'Move to the other side',
+    moved: 'Moved to Side {{side}}, song {{number}}',
+    removed: 'Removed “{{title}}”',
+  },
+  undo: 'Undo',
+  note: {
+    label: 'Song note',
+    placeholder: 'Why is this song here?',
+  },
+  length: {
+    title: 'Tape length',
+    none: 'None',
+    footer: 'Recording a real cassette? Pick its length to see how much of each side is left.',
+    remaining: '{{time}} left',
+    over: '{{time}} over',
+    balance: 'Balance sides',
+    balanced: 'Sides balanced',
+    alreadyBalanced: 'The sides are already as even as they can be',
+  },
+} as const;

@@ -1,0 +1,25 @@
+export const share = {
+  sendTitle: 'Send the tape',
+  exportTitle: 'Export',
+  file: 'Send .mixtape file',
+  fileHint: 'Opens as a wrapped gift in Dearside',
+  copyInstructions: 'Copy how to open it',
+  copyInstructionsHint: 'One line to send with the file',
+  shareLink: 'Share link',
+  copyLink: 'Copy link',
+  image: 'Share as image',
+  shareImage: 'Share image',
+  playlist: 'Save as playlist',
+  jCard: 'Export J-Card PDF',
+  text: 'Export tracklist text',
+  watermarkFooter: 'Free shares carry a small “Made with Dearside” band. Premium removes it.',
+  instructions:
+    'I made you a mixtape: tap it to unwrap it in the Dearside app, or use “Open a tape” there.',
+  instructionsCopied: 'Copied. Paste it next to the file.',
+  linkCopied: 'Link copied',
+  failures: {
+    linkTooLong: 'Tape too long for a link — send the file instead',
+    shareFailed: "That couldn't be shared. Check that your phone has free space and try again.",
+    copyFailed: "That couldn't be copied. Try again.",
+  },
+} as const;
