@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { matchTracks } from '@/src/actions/matchTracks';
+import { MatchFlow } from '@/src/components/review/MatchFlow';
+import { Button } from '@/src/components/ui/Button';
+import { Screen } from '@/src/components/ui/Screen';
+import { useAppRuntime } from '@/src/hooks/useAppRuntime';
+import { buildSearchQuery } from '@/src/matching/buildSearchQuery';
+import type { CatalogTrack, StreamingService, Tape } from '@/src/tape/types';
+
+import { PlaylistCreationStep } from './PlaylistCreationStep';
+import { TargetServicePicker } from './TargetServicePicker';
+
+export function PlaylistExportScreen({ tape }: { tape: Tape }): ReactNode {
+  const { t } = useTranslation();
+  const { clients } = useAppRuntime().streaming;
+  const [service, setService] = useState<StreamingService | null>(null);
+  // Final once set: a provider may already hold some of these, and Apple cannot remove a song.
+  const [confirmedTracks, setConfirmedTracks] = useState<CatalogTrack[] | null>(null);
+
+  function renderStep(): ReactNode {
+    if (!service) {
+      return <TargetServicePicker tape={tape} onPick={setService} />;
+    }
+    if (confirmedTracks) {
+      return <PlaylistCreationStep tape={tape} service={service} tracks={confirmedTracks} />;
+    }
+    return (
+      <MatchFlow
+        title={t('playlistExport.title')}
+        service={service}
+        sources={tape.tracks.map((track) => ({
+          label: t('review.trackSource', { title: track.title, artist: track.artist }),
+          query: buildSearchQuery(track),
+        }))}
+        runMatching={(options) => matchTracks(clients[service], tape.tracks, options)}
+        renderConfirmation={(tracks) => (
+          <Button
+            label={t('playlistExport.create')}
+            onPress={() => setConfirmedTracks(tracks.filter((track) => track !== undefined))}
+          />
+        )}
+        onCancel={() => setService(null)}
+      />
+    );
+  }
+
+  return <Screen variant="sheet">{renderStep()}</Screen>;
+}
