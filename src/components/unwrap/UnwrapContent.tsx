@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import type { IncomingTape } from '@/src/actions/openIncomingTape';
+import { AppText } from '@/src/components/ui/AppText';
+import { BottomBar } from '@/src/components/ui/BottomBar';
+import { Button } from '@/src/components/ui/Button';
+import { ScreenScrollView } from '@/src/components/ui/ScreenScrollView';
+import { useExclusiveTask } from '@/src/hooks/useExclusiveTask';
+import { useScreenRouter } from '@/src/hooks/useScreenRouter';
+import type { SharePayload } from '@/src/sharing/sharePayload';
+
+import { TapeContents } from './TapeContents';
+import { useKeepTape } from './useKeepTape';
+import { useUnwrapAnimation } from './useUnwrapAnimation';
+import { WrappedCassette } from './WrappedCassette';
+
+type Props = { payload: SharePayload; incomingTape: IncomingTape };
+
+export function UnwrapContent({ payload, incomingTape }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { openScreen } = useScreenRouter();
+  const { runTask } = useExclusiveTask();
+  const { progress, phase, skipAnimation } = useUnwrapAnimation();
+  const isRevealed = phase === 'revealed';
+  const ensureTapeKept = useKeepTape(payload, incomingTape);
+
+  function keepAndContinue(onKept: (tapeId: string) => void): Promise<void> {
+    return runTask(async () => {
+      const tapeId = await ensureTapeKept();
+      if (tapeId) {
+        onKept(tapeId);
+      }
+    });
+  }
+
+  return (
+    <>
+      <ScreenScrollView>
+        <WrappedCassette payload={payload} progress={progress} phase={phase} />
+        {isRevealed ? (
+          <Animated.View entering={FadeIn}>
+            <TapeContents payload={payload} />
+          </Animated.View>
+        ) : (
+          <Pressable
+            role="button"
+            className="absolute inset-0 items-center justify-end pb-16"
+            onPress={skipAnimation}>
+            <AppText variant="caption" color="secondary">
+              {t('unwrap.skip')}
+            </AppText>
+          </Pressable>
+        )}
+      </ScreenScrollView>
+      {isRevealed && (
+        <BottomBar>
+          <Button
+            label={t('playlistExport.title')}
+            onPress={() => keepAndContinue((tapeId) => openScreen(`/tape/${tapeId}/export`))}
+          />
+          <Button
+            variant="plain"
+            label={t('unwrap.keep')}
+            onPress={() => keepAndContinue((tapeId) => router.replace(`/tape/${tapeId}/player`))}
+          />
+        </BottomBar>
+      )}
+    </>
+  );
+}
