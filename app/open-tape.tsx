@@ -1,0 +1,1 @@
+export { OpenTapeScreen as default } from '@/src/components/library/OpenTapeScreen';

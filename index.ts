@@ -1,0 +1,6 @@
+import '@expo/metro-runtime';
+
+import { createProductionServices } from '@/src/device/createProductionServices';
+import { registerApp } from '@/src/startup/registerApp';
+
+registerApp(createProductionServices());
