@@ -14,3 +14,9 @@ jest.mock('../../node_modules/@expo/ui/src/jetpack-compose/colors', () => ({
   getMaterialColors: () => ({}),
   useMaterialColors: () => ({}),
 }));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+
+beforeEach(() => jest.useFakeTimers());

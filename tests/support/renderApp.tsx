@@ -1,0 +1,26 @@
+import { cleanup } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/src/startup/AppProviders';
+import { createAppRuntime } from '@/src/startup/createAppRuntime';
+
+import { createTestDevice } from './testDevice';
+import { advanceTime } from './userActions';
+
+/** Launches the real routes on `device`, after terminating any running instance. */
+export async function launchApp(device, initialUrl = '/') {
+  cleanup();
+  const runtime = await createAppRuntime(device.services);
+  renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
+  });
+  await advanceTime(0);
+}
+
+/** Launches the app on a new device and returns it. See `createTestDevice` for the options. */
+export async function renderApp(options) {
+  const device = await createTestDevice(options);
+  await launchApp(device);
+  return device;
+}
