@@ -1,13 +1,19 @@
-import { readFileSync } from 'node:fs';
-import type { Page } from 'playwright-core';
-
-import { listFontFamilies, renderJCardHtml } from '@/src/jcard/markup';
+import { listFontFamilies, renderJCardHtml, type EmbeddedFont } from '@/src/jcard/markup';
 import { PAPER_SIZES } from '@/src/jcard/paper';
 import type { JCardLayout } from '@/src/jcard/types';
+import { readFileSync } from 'node:fs';
+import type { Page } from 'playwright-core';
 
 import { getFontPath } from './getFontPath';
 
 const POINTS_PER_INCH = 72;
+
+export function readEmbeddedFonts(layout: JCardLayout): EmbeddedFont[] {
+  return listFontFamilies(layout).map((fontFamily) => ({
+    fontFamily,
+    base64: readFileSync(getFontPath(fontFamily), 'base64'),
+  }));
+}
 
 /** Prints the app's markup as expo-print does: once it has loaded, at a size given in points. */
 export async function printJCard(
@@ -15,10 +21,7 @@ export async function printJCard(
   layout: JCardLayout,
   outputPath: string
 ): Promise<void> {
-  const fonts = listFontFamilies(layout).map((fontFamily) => ({
-    fontFamily,
-    base64: readFileSync(getFontPath(fontFamily), 'base64'),
-  }));
+  const fonts = readEmbeddedFonts(layout);
   const { widthPt, heightPt } = PAPER_SIZES[layout.paperId];
   await page.setContent(renderJCardHtml(layout, fonts));
   await page.pdf({
