@@ -8,10 +8,10 @@ import { insetRect, type Rect } from '@/src/artwork/paths';
 import { getFrameStyle } from '@/src/components/cassette/layout';
 import { BLEED } from '@/src/jcard/dimensions';
 
-const BAND = { y: 56, height: 12 };
+const BAND = { y: 57, height: 9.5 };
 const BAND_OVERHANG = 20;
 const BAND_COLOR = '#000000A0';
-const FONT_SIZE = 6.5;
+const FONT_SIZE = 5.5;
 
 /** A slanted band across the card, below the title. `scale` is in points per millimeter. */
 export function Watermark({ trim, scale }: { trim: Rect; scale: number }): ReactNode {

@@ -17,7 +17,7 @@ export function ZoomButtons({ smallerScale, largerScale, onZoom }: Props): React
 
   return (
     <View
-      className="absolute bottom-2.5 right-4 flex-row rounded-full bg-cell px-1"
+      className="absolute right-4 top-2.5 flex-row rounded-full bg-cell px-1"
       style={SHADOWS.floating}>
       {buttons.map(({ name, scale }) => (
         <Tappable

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useZoom } from './useZoom';
 import { getAdjacentScales, type ZoomLimits } from './zoom';
 import { ZoomButtons } from './ZoomButtons';
 
+/** Keeps the smallest type above 4 points, the minimum of `adjustsFontSizeToFit`. */
+const MIN_RENDER_SCALE = 2;
 /** Bounds the size of the bitmap that the artwork is drawn into. */
 const MAX_RENDER_SCALE = 5;
 const CENTER_STYLE = { alignItems: 'center', justifyContent: 'center' } as const;
@@ -22,7 +24,7 @@ type Props = {
 export function ZoomView({ label, limits, children }: Props): ReactNode {
   const { zoom, settledScale, gesture, animateScale } = useZoom(limits);
   const { viewport, page } = limits;
-  const renderScale = Math.min(settledScale, MAX_RENDER_SCALE);
+  const renderScale = clamp(settledScale, MIN_RENDER_SCALE, MAX_RENDER_SCALE);
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y, scale } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };

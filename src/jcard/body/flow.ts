@@ -1,7 +1,7 @@
 import { mergeGraphics, translateGraphic } from '../graphic';
 import type { Graphic } from '../types';
 
-export type FrameSize = { width: number; height: number };
+type FrameSize = { width: number; height: number };
 
 /** Content that is never divided between frames. Only the rows of a fitting layout are drawn. */
 export type Row = { height: number; draw(): Graphic };
@@ -12,7 +12,7 @@ export type Section = {
   readRow(index: number, width: number): { row: Row; nextIndex: number };
 };
 
-export type FlowRules = { sectionGap: number; canSplitSections: boolean };
+type FlowRules = { sectionGap: number; canSplitSections: boolean };
 
 export type PlacedRow = Row & { frameIndex: number; y: number };
 

@@ -16,7 +16,7 @@ import type { Graphic, JCardLabels, JCardTape, Panel } from '../types';
 /** `x` and `y` are where the first line starts; `width` is the length of a line. */
 type Frame = Rect & { isRotated: boolean };
 
-export type Body = { graphic: Graphic; foldOuts: Panel[]; isFlapUsed: boolean };
+type Body = { graphic: Graphic; foldOuts: Panel[]; isFlapUsed: boolean };
 
 function createFrames(foldOuts: Panel[], { margin, usesFlap }: Format): Frame[] {
   const frames = foldOuts.map((panel) => ({ ...insetRect(panel, margin), isRotated: false }));

@@ -12,7 +12,7 @@ import { createRegularSpan, createTextRun, getCenteredBaseline } from '../text/t
 /** `isRtl` is the direction of the paragraph that the grapheme belongs to. */
 type NoteGrapheme = Grapheme & { isRtl: boolean };
 
-export type MeasuredNotes = { heading: string; graphemes: NoteGrapheme[] };
+type MeasuredNotes = { heading: string; graphemes: NoteGrapheme[] };
 
 export function measureNotes(linerNotes: string, joinsLines: boolean): NoteGrapheme[] {
   const text = joinsLines ? linerNotes.replace(/\n+/g, ' / ') : linerNotes;
