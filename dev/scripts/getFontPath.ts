@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import type { FontFamily } from '@/src/theme/fontAssets';
+import path from 'node:path';
 
 const FONTS_DIRECTORY = path.join(__dirname, '../../node_modules/@expo-google-fonts');
 
