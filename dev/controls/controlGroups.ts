@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
+
 import type { EntitlementFailure } from '@/src/services/entitlementService';
 import type { Services } from '@/src/services/services';
-import { router } from 'expo-router';
 
 import { buildSampleUnwrapPath, saveSampleTapes } from './sampleTapes';
 import type { Fakes } from '../fakes/createFakes';

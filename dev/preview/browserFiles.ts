@@ -1,5 +1,6 @@
-import type { FileService } from '@/src/services/services';
 import { Asset } from 'expo-asset';
+
+import type { FileService } from '@/src/services/services';
 
 async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();

@@ -1,7 +1,8 @@
-import { PDF_FILE_TYPE } from '@/constants/fileTypes';
-import type { OutgoingFile, Services } from '@/src/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { captureRef } from 'react-native-view-shot';
+
+import { PDF_FILE_TYPE } from '@/constants/fileTypes';
+import type { OutgoingFile, Services } from '@/src/services/services';
 
 import { browserAlerts } from './browserAlerts';
 import { browserFiles } from './browserFiles';

@@ -1,5 +1,6 @@
-import type { FontFamily } from '@/src/theme/fontAssets';
 import path from 'node:path';
+
+import type { FontFamily } from '@/src/theme/fontAssets';
 
 const FONTS_DIRECTORY = path.join(__dirname, '../../node_modules/@expo-google-fonts');
 

@@ -1,8 +1,9 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from 'playwright-core';
+
 import { listFontFamilies, renderJCardHtml, type EmbeddedFont } from '@/src/jcard/markup';
 import { PAPER_SIZES } from '@/src/jcard/paper';
 import type { JCardLayout } from '@/src/jcard/types';
-import { readFileSync } from 'node:fs';
-import type { Page } from 'playwright-core';
 
 import { getFontPath } from './getFontPath';
 

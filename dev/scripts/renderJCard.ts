@@ -1,10 +1,11 @@
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
 import { createJCardLabels } from '@/src/components/jcard/createJCardLabels';
 import { createI18n } from '@/src/i18n/createI18n';
 import { layoutJCard } from '@/src/jcard/layoutJCard';
 import { PAPER_IDS } from '@/src/jcard/paper';
 import { parseMixtapeFile } from '@/src/sharing/mixtapeFile';
-import { readFileSync } from 'node:fs';
-import { parseArgs } from 'node:util';
 
 import { launchChromium } from './launchChromium';
 import { printJCard } from './printJCard';
