@@ -1,5 +1,5 @@
-import { router, useFocusEffect, useNavigation, type Href } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { router, useNavigation, type Href } from 'expo-router';
+import { useCallback, useEffect, useRef } from 'react';
 
 /** iOS cannot present a share sheet or a screen while another sheet is still closing. */
 const SHEET_DISMISS_DURATION_MS = 550;
@@ -19,16 +19,24 @@ export function useGate(): (gate: Gate) => void {
   const navigation = useNavigation();
   const pendingGateRef = useRef<Gate | null>(null);
 
-  useFocusEffect(
-    useCallback(() => {
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = navigation.addListener('focus', () => {
       const gate = pendingGateRef.current;
       pendingGateRef.current = null;
       if (gate?.isSatisfied()) {
-        const timer = setTimeout(gate.action, SHEET_DISMISS_DURATION_MS);
-        return () => clearTimeout(timer);
+        // The user may have moved on to another screen in the meantime.
+        timer = setTimeout(
+          () => navigation.isFocused() && gate.action(),
+          SHEET_DISMISS_DURATION_MS
+        );
       }
-    }, [])
-  );
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [navigation]);
 
   return useCallback(
     (gate) => {

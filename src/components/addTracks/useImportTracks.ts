@@ -14,7 +14,7 @@ const OPEN_SHEET_COUNT = 2;
 
 type TrackImport = {
   isImported: boolean;
-  /** Adds `tracks` to the tape, once, and returns to the editor. */
+  /** Adds `tracks` to the tape and returns to the editor. */
   addTracks(tracks: readonly ImportedTrack[]): void;
 };
 
@@ -33,9 +33,6 @@ export function useImportTracks(tapeId: string, side: Side): TrackImport {
   }, [isImported]);
 
   function addTracks(tracks: readonly ImportedTrack[]): void {
-    if (isImported) {
-      return;
-    }
     setIsImported(true);
     editTape((tape) => importTracks(tape, tracks, side, createUuid));
     triggerHaptic('success');

@@ -38,6 +38,7 @@ type Props = {
 export function TrackList(props: Props): ReactNode {
   const { ref, tape, trackActions, header, footer, onTrackPress, onViewportResize } = props;
   const reduceMotion = useIsMotionReduced() ? ReduceMotion.Always : ReduceMotion.Never;
+  const springConfig = useMemo(() => ({ reduceMotion }), [reduceMotion]);
   const [rejectedDropCount, setRejectedDropCount] = useState(0);
   const rows = useMemo(
     () => buildTrackListRows(tape.tracks, rejectedDropCount),
@@ -56,13 +57,13 @@ export function TrackList(props: Props): ReactNode {
           track={item.track}
           isLastOnSide={item.isLastOnSide}
           isDragging={isActive}
-          reduceMotion={reduceMotion}
+          springConfig={springConfig}
           trackActions={trackActions}
           onPress={onTrackPress}
           onDragStart={drag}
         />
       ),
-    [onTrackPress, reduceMotion, tape.id, trackActions]
+    [onTrackPress, springConfig, tape.id, trackActions]
   );
 
   function handleDragEnd({ data, from, to }: DragEndParams<TrackListRow>): void {
@@ -98,7 +99,7 @@ export function TrackList(props: Props): ReactNode {
       }
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       dragHitSlop={DRAG_HIT_SLOP}
-      animationConfig={{ reduceMotion }}
+      animationConfig={springConfig}
       onContainerLayout={({ layout }) => onViewportResize(layout.height)}
       onDragBegin={() => triggerHaptic('light')}
       onPlaceholderIndexChange={() => triggerHaptic('selection')}

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/src/components/ui/AppText';
 import { AppTextInput } from '@/src/components/ui/AppTextInput';
 import { Button } from '@/src/components/ui/Button';
-import { KeyboardAvoider } from '@/src/components/ui/KeyboardAvoider';
+import { Dialog } from '@/src/components/ui/Dialog';
 import { useEditTape } from '@/src/hooks/useEditTape';
 import { MAX_LENGTHS } from '@/src/tape/limits';
 import { setTrackNote } from '@/src/tape/tracks';
@@ -27,38 +27,25 @@ export function TrackNoteDialog({ track, onClose }: Props): ReactNode {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}>
-      <View className="flex-1 bg-scrim">
-        <KeyboardAvoider>
-          <View className="flex-1 items-center justify-center p-5">
-            <View className="w-full max-w-[340px] shrink gap-3 rounded-[20px] bg-cell p-5">
-              <View className="flex-row items-baseline gap-2">
-                <AppText role="heading" variant="heading" className="flex-1" numberOfLines={2}>
-                  {track.title}
-                </AppText>
-                <AppText variant="footnote" color="secondary">
-                  {countCodePoints(note)}/{MAX_LENGTHS.trackNote}
-                </AppText>
-              </View>
-              <AppTextInput
-                autoFocus
-                multiline
-                aria-label={t('editor.note.label')}
-                className="h-28 shrink rounded-[10px] bg-fill p-3"
-                placeholder={t('editor.note.placeholder')}
-                value={note}
-                onChangeText={handleChangeText}
-              />
-              <Button label={t('common.done')} onPress={onClose} />
-            </View>
-          </View>
-        </KeyboardAvoider>
+    <Dialog onClose={onClose}>
+      <View className="flex-row items-baseline gap-2">
+        <AppText role="heading" variant="heading" className="flex-1" numberOfLines={2}>
+          {track.title}
+        </AppText>
+        <AppText variant="footnote" color="secondary">
+          {countCodePoints(note)}/{MAX_LENGTHS.trackNote}
+        </AppText>
       </View>
-    </Modal>
+      <AppTextInput
+        autoFocus
+        multiline
+        aria-label={t('editor.note.label')}
+        className="h-28 shrink rounded-[10px] bg-fill p-3"
+        placeholder={t('editor.note.placeholder')}
+        value={note}
+        onChangeText={handleChangeText}
+      />
+      <Button label={t('common.done')} onPress={onClose} />
+    </Dialog>
   );
 }

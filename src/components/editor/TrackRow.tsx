@@ -24,14 +24,14 @@ type Props = {
   track: TrackEntry;
   isLastOnSide: boolean;
   isDragging: boolean;
-  reduceMotion: ReduceMotion;
+  springConfig: { reduceMotion: ReduceMotion };
   trackActions: TrackActions;
   onPress: (track: TrackEntry) => void;
   onDragStart: () => void;
 };
 
 export const TrackRow = memo(function TrackRow(props: Props): ReactNode {
-  const { track, isLastOnSide, isDragging, reduceMotion, trackActions, onPress, onDragStart } =
+  const { track, isLastOnSide, isDragging, springConfig, trackActions, onPress, onDragStart } =
     props;
   const { moveTrack, removeTrack } = trackActions;
   const { side, position } = track;
@@ -70,7 +70,7 @@ export const TrackRow = memo(function TrackRow(props: Props): ReactNode {
       <ReanimatedSwipeable
         rightThreshold={DELETE_SWIPE_DISTANCE}
         overshootRight={false}
-        animationOptions={{ reduceMotion }}
+        animationOptions={springConfig}
         renderRightActions={renderDeleteAction}
         onSwipeableOpen={() => removeTrack(track)}>
         <View className="bg-cell">

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PressableProps } from 'react-native';
 
 import { formatTrackLabel } from '@/src/components/tape/formatTrackLabel';
 import { TrackSummary } from '@/src/components/tape/TrackSummary';
-import { Tappable } from '@/src/components/ui/Tappable';
+import { Tappable, type TappableProps } from '@/src/components/ui/Tappable';
 import type { CatalogTrack } from '@/src/tape/types';
 
-type Props = PressableProps & { track: CatalogTrack; detail?: string; trailing?: ReactNode };
+type Props = TappableProps & { track: CatalogTrack; detail?: string; trailing?: ReactNode };
 
 export function CatalogTrackRow({ track, detail, trailing, ...pressableProps }: Props): ReactNode {
   const { t } = useTranslation();

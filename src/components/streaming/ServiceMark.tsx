@@ -1,20 +1,24 @@
 import type { ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
-import { SERVICE_BRANDS } from '@/constants/serviceBrands';
+import { APPLE_MUSIC_RED, SERVICE_BRANDS } from '@/constants/serviceBrands';
 import type { StreamingService } from '@/src/tape/types';
 import { usePalette } from '@/src/theme/PaletteProvider';
 
 type Props = { service: StreamingService; size?: number };
 
-/** Spotify requires its mark to be at least 21 px. */
+/** Spotify requires at least 21 px, and a black or white mark on any other background colour. */
 export function ServiceMark({ service, size = 22 }: Props): ReactNode {
   const palette = usePalette();
-  const { markPath, color } = SERVICE_BRANDS[service];
+  const isAppleMusic = service === 'appleMusic';
 
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">
-      <Path d={markPath} fill={color ?? palette.primary} />
+      {isAppleMusic && <Rect x={3} y={3} width={18} height={18} fill={palette.onFill} />}
+      <Path
+        d={SERVICE_BRANDS[service].markPath}
+        fill={isAppleMusic ? APPLE_MUSIC_RED : palette.primary}
+      />
     </Svg>
   );
 }

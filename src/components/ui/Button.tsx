@@ -40,7 +40,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}>
+      onPress={onPress}>
       {isBusy && <ActivityIndicator color={palette[color]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
       <AppText variant={text} color={color} className="shrink text-center">

@@ -28,7 +28,7 @@ export function InlineMessage({ message, icon = 'warning', actions = [] }: Props
         </AppText>
         <View className="flex-row flex-wrap gap-x-6">
           {actions.map(({ label, onPress }) => (
-            <Tappable key={label} className="-mb-2.5 justify-center" onPress={() => onPress()}>
+            <Tappable key={label} className="-mb-2.5 justify-center" onPress={onPress}>
               <AppText variant="control" color="accent">
                 {label}
               </AppText>

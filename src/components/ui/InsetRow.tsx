@@ -62,7 +62,7 @@ export function InsetRow(props: Props): ReactNode {
       aria-label={[title, value, badge].filter(Boolean).join(', ')}
       accessibilityHint={subtitle}
       disabled={isDisabled}
-      onPress={() => onPress()}>
+      onPress={onPress}>
       {content}
     </Tappable>
   );

@@ -7,7 +7,7 @@ import { SHADOWS } from '@/src/theme/shadows';
 
 import { AppText } from './AppText';
 
-/** Shows the session's current notice just below the header. `top` is the screen's top inset. */
+/** Shows the session's current notice over the header's title. `top` is the screen's top inset. */
 export function Notice({ top }: { top: number }): ReactNode {
   const notice = useSessionStore((state) => state.notice);
   useAnnouncement(notice);
@@ -16,7 +16,9 @@ export function Notice({ top }: { top: number }): ReactNode {
     return null;
   }
   return (
-    <View className="absolute inset-x-4 mt-16 items-center" style={{ top, pointerEvents: 'none' }}>
+    <View
+      className="absolute inset-x-16 mt-2.5 items-center"
+      style={{ top, pointerEvents: 'none' }}>
       <View className="rounded-[20px] bg-notice px-4 py-2.5" style={SHADOWS.floating}>
         <AppText role="alert" variant="control" color="onFill" className="text-center">
           {notice}

@@ -20,7 +20,7 @@ export function RoundButton({ label, icon, onPress, ...accessibilityProps }: Pro
       className="items-center justify-center rounded-full bg-cell"
       style={SHADOWS.control}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       {...accessibilityProps}>
       {icon ? (
         <Icon name={icon} />

@@ -25,7 +25,7 @@ export function Toolbar({ items, isDisabled = false }: Props): ReactNode {
               className="flex-1 items-center gap-1 py-2"
               aria-label={label}
               disabled={isDisabled}
-              onPress={() => onPress()}>
+              onPress={onPress}>
               <Icon name={icon} size={24} color={color} />
               <AppText variant="badge" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                 {label}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+
+import { PaletteProvider, usePalette } from '@/src/theme/PaletteProvider';
+
+import { KeyboardAvoider } from './KeyboardAvoider';
+
+type Props = { children: ReactNode; onClose: () => void };
+
+/** A card over the screen that stays above the keyboard. Android's back button closes it. */
+export function Dialog({ children, onClose }: Props): ReactNode {
+  const palette = usePalette();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}>
+      <PaletteProvider palette={palette}>
+        <View className="absolute inset-0 bg-scrim" />
+        <KeyboardAvoider>
+          <View className="flex-1 items-center justify-center p-5">
+            <View className="w-full max-w-[340px] shrink gap-3 rounded-[20px] bg-cell p-5">
+              {children}
+            </View>
+          </View>
+        </KeyboardAvoider>
+      </PaletteProvider>
+    </Modal>
+  );
+}
