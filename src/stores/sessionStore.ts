@@ -15,12 +15,15 @@ export type SessionState = {
   showNotice(notice: string): void;
 };
 
-export function createSessionStore(network: NetworkService): StoreApi<SessionState> {
+export function createSessionStore(
+  network: NetworkService,
+  initialTab: TapeOrigin
+): StoreApi<SessionState> {
   let noticeTimer: ReturnType<typeof setTimeout> | undefined;
 
   const store = createStore<SessionState>((set) => ({
     isOnline: true,
-    libraryTab: 'own',
+    libraryTab: initialTab,
     notice: null,
     setLibraryTab: (libraryTab) => set({ libraryTab }),
     showNotice(notice) {

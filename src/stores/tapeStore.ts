@@ -109,13 +109,13 @@ export function getTape(state: TapeState, tapeId: string): Tape {
   return tape;
 }
 
-/** Lists every tape except drafts, newest first. */
-export function listSavedTapes(state: TapeState): Tape[] {
+/** Lists the tapes that are neither drafts nor deleted, newest first. */
+export function listLibraryTapes(state: TapeState): Tape[] {
   return [...state.tapes.values()]
-    .filter((tape) => !state.draftTapeIds.includes(tape.id))
+    .filter((tape) => !tape.deletedAt && !state.draftTapeIds.includes(tape.id))
     .reverse();
 }
 
 export function listDeletedTapes(state: TapeState): Tape[] {
-  return listSavedTapes(state).filter((tape) => tape.deletedAt);
+  return [...state.tapes.values()].filter((tape) => tape.deletedAt).reverse();
 }

@@ -7,7 +7,7 @@ import { Toolbar } from '@/src/components/ui/Toolbar';
 import { useBackButton } from '@/src/hooks/useBackButton';
 import { useSessionStore, useTapeStore } from '@/src/hooks/useStores';
 import { useTapeActions } from '@/src/hooks/useTapeActions';
-import { listSavedTapes } from '@/src/stores/tapeStore';
+import { listLibraryTapes } from '@/src/stores/tapeStore';
 import { searchTapes } from '@/src/tape/searchTapes';
 import { toggleItem } from '@/src/utils/toggleItem';
 
@@ -30,7 +30,7 @@ export function LibraryScreen(): ReactNode {
 
   // Only IDs are selected, so an edit re-renders at most the cell of its own tape.
   const tapeIds = useTapeStore((state) => {
-    const tapes = listSavedTapes(state).filter((tape) => !tape.deletedAt);
+    const tapes = listLibraryTapes(state);
     const visibleTapes =
       mode === 'search' ? searchTapes(tapes, query) : tapes.filter((tape) => tape.origin === tab);
     return visibleTapes.map((tape) => tape.id);

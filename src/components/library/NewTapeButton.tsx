@@ -15,7 +15,7 @@ export function NewTapeButton({ onPress }: { onPress: () => void }): ReactNode {
       className="absolute size-[72px] items-center justify-center self-center rounded-full bg-fab"
       style={{ ...SHADOWS.floating, bottom }}
       aria-label={t('library.newTape')}
-      onPress={() => onPress()}>
+      onPress={onPress}>
       <Icon name="add" size={34} color="onFill" />
     </Tappable>
   );

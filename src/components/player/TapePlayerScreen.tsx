@@ -51,6 +51,7 @@ export function TapePlayerScreen({ tape }: { tape: Tape }): ReactNode {
         className="z-10 self-center pb-2 pt-1"
         onPress={() => flipToSide(getOppositeSide(side))}>
         <TapeCassette
+          canFlip
           tape={tape}
           width={cassetteWidth}
           side={side}

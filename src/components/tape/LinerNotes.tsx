@@ -6,6 +6,7 @@ import { LIGHT_LABEL } from '@/constants/designs';
 import { NOTE_FONT_FAMILY } from '@/constants/labelFonts';
 import { AppText } from '@/src/components/ui/AppText';
 import type { TapeDetails } from '@/src/tape/types';
+import { SHADOWS } from '@/src/theme/shadows';
 
 const HANDWRITING_STYLE = {
   fontFamily: NOTE_FONT_FAMILY,
@@ -25,7 +26,9 @@ export function LinerNotes({ tape }: { tape: TapeDetails }): ReactNode {
     return null;
   }
   return (
-    <View className="gap-1 rounded-[10px] px-4 py-3" style={{ backgroundColor: LIGHT_LABEL.paper }}>
+    <View
+      className="gap-1 rounded-[10px] px-4 py-3"
+      style={{ ...SHADOWS.control, backgroundColor: LIGHT_LABEL.paper }}>
       {toLine !== '' && (
         <AppText style={HANDWRITING_STYLE}>{t('common.dedication.to', { toLine })}</AppText>
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getDesign } from '@/constants/designs';
+import { Cassette } from '@/src/components/cassette/Cassette';
 import { FlippingCassette } from '@/src/components/cassette/FlippingCassette';
 import { useIsMotionReduced } from '@/src/hooks/useIsMotionReduced';
 import { formatDedication } from '@/src/i18n/formatDedication';
@@ -21,6 +22,8 @@ type Props = {
   side?: Side;
   progress?: number;
   isSpinning?: boolean;
+  /** Animates a change of `side`, at the cost of drawing both faces. */
+  canFlip?: boolean;
 };
 
 /** The cassette of a stored or incoming tape. It rests when unfocused or under reduced motion. */
@@ -30,15 +33,17 @@ export function TapeCassette({
   side = 'A',
   progress = RESTING_PROGRESS,
   isSpinning = true,
+  canFlip = false,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isMotionReduced = useIsMotionReduced();
   const design = getDesign(tape.designId).name;
+  const CassetteComponent = canFlip ? FlippingCassette : Cassette;
 
   return (
     <View className="items-center">
-      <FlippingCassette
+      <CassetteComponent
         title={tape.title}
         designId={tape.designId}
         fontId={tape.fontId}
