@@ -6,6 +6,8 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.tsx'],
+    // A `*.android.test.tsx` file covers behaviour that only Android has.
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.tsx$'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupScreenTests.ts'],
     moduleNameMapper: {

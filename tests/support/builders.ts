@@ -1,5 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
+import { encodeShareLink } from '@/src/sharing/shareLink';
+import { buildSharePayload } from '@/src/sharing/sharePayload';
 import { createTape } from '@/src/tape/createTape';
 import type { CatalogTrack, Tape } from '@/src/tape/types';
 
@@ -38,4 +40,30 @@ export function buildTape({
     tracks: tracks.map((track) => buildCatalogTrack({ side: 'A', position: 0, ...track })),
   };
   return { ...createTape(content, new Date(), randomUUID), ...overrides };
+}
+
+/** Builds tapes titled "Tape 1", "Tape 2", …, created one second apart in that order. */
+export function buildTapes(tapeCount, options = {}): Tape[] {
+  return Array.from({ length: tapeCount }, (_, index) =>
+    buildTape({
+      title: `Tape ${index + 1}`,
+      createdAt: new Date(index * 1000).toISOString(),
+      ...options,
+    })
+  );
+}
+
+/** See `buildTape` for `tapeOptions`. */
+export function buildShareLink(tapeOptions) {
+  return encodeShareLink(buildSharePayload(buildTape({ sideACount: 2, ...tapeOptions }), false))
+    .value;
+}
+
+/** Builds 24 valid tracks whose random text does not fit in a link. */
+export function buildIncompressibleTracks() {
+  return [...buildSideTracks('A', 12), ...buildSideTracks('B', 12)].map((track) => ({
+    ...track,
+    title: randomBytes(225).toString('base64'),
+    artist: randomBytes(225).toString('base64'),
+  }));
 }

@@ -4,8 +4,9 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/src/startup/AppProviders';
 import { createAppRuntime } from '@/src/startup/createAppRuntime';
 
+import { buildTape } from './builders';
 import { createTestDevice } from './testDevice';
-import { advanceTime } from './userActions';
+import { advanceTime, openTape, pressButton } from './userActions';
 
 /** Launches the real routes on `device`, after terminating any running instance. */
 export async function launchApp(device, initialUrl = '/') {
@@ -22,5 +23,23 @@ export async function launchApp(device, initialUrl = '/') {
 export async function renderApp(options) {
   const device = await createTestDevice(options);
   await launchApp(device);
+  return device;
+}
+
+/** Launches the app with one stored tape and opens it. See `buildTape` for `tapeOptions`. */
+export async function renderOpenTape(tapeOptions, deviceOptions) {
+  const tape = buildTape(tapeOptions);
+  const device = await renderApp({ ...deviceOptions, tapes: [tape] });
+  await openTape(tape.title);
+  return device;
+}
+
+/** Opens Track Search on a stored tape, with Spotify connected by default. */
+export async function renderTrackSearch(tapeOptions, deviceOptions) {
+  const device = await renderOpenTape(tapeOptions, {
+    connectedServices: ['spotify'],
+    ...deviceOptions,
+  });
+  await pressButton('Add Tracks');
   return device;
 }

@@ -61,3 +61,8 @@ export async function resolveWithTimers(promise) {
   await jest.runAllTimersAsync();
   return promise;
 }
+
+/** Returns the first result on `service` for each of `queries`. */
+export function findCatalogTracks(service, queries) {
+  return Promise.all(queries.map(async (query) => (await searchCatalog(service, query))[0]));
+}

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakes } from '@/dev/fakes/createFakes';
 import { saveTape } from '@/src/storage/tapeStorage';
 import { createStreaming } from '@/src/streaming/createStreaming';
+import { getSideTracks } from '@/src/tape/sides';
 
 import { createMemoryStorage } from './memoryStorage';
 
@@ -99,4 +100,18 @@ export function getStoredTapes(device) {
 
 export function getLastSharedFile(device) {
   return device.services.sharing.shareFile.mock.lastCall[0];
+}
+
+/** The track titles on `side` of the first stored tape. */
+export function getStoredTitles(device, side) {
+  return getSideTracks(getStoredTapes(device)[0], side).map((track) => track.title);
+}
+
+/** Summarizes the playlists that the fake providers have recorded. */
+export function getCreatedPlaylists(device) {
+  return device.fakes.streaming.createdPlaylists.map(({ service, name, entries }) => ({
+    service,
+    name,
+    titles: entries.map((song) => song.title),
+  }));
 }

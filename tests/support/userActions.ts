@@ -1,5 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { AUTOSAVE_DELAY_MS } from '@/src/storage/tapeWriteQueue';
+
+import { findAncestor } from './queries';
+
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -45,5 +49,36 @@ export async function setOnline(device, isOnline) {
 
 /** Opens a tape from the Library. */
 export function openTape(title = 'Late Night Drive') {
-  return pressButton(new RegExp(`^${title}, `));
+  return pressButton(title);
+}
+
+export function waitForAutosave() {
+  return advanceTime(AUTOSAVE_DELAY_MS);
+}
+
+export function waitForUnwrap() {
+  return advanceTime(2500);
+}
+
+export async function searchSongs(query) {
+  await enterText('Search songs', query);
+  await advanceTime(300);
+  await advanceTime(0);
+}
+
+export async function subscribeOnPaywall() {
+  await pressButton('Subscribe');
+  await waitForSheetToClose();
+}
+
+/** Both taps land before any timer or promise settles. */
+export async function doubleTapButton(name) {
+  const button = screen.getByRole('button', { name });
+  const pressable = findAncestor(button, (node) => node.props.onPress);
+  const { onPress } = pressable.props;
+  await act(async () => {
+    onPress();
+    onPress();
+  });
+  await advanceTime(0);
 }
