@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_DURATION_MS, MAX_LENGTHS, MAX_TRACKS_PER_SIDE } from '@/src/tape/limits';
 import { STREAMING_SERVICES } from '@/src/tape/types';

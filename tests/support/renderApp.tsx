@@ -1,5 +1,6 @@
 import { cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { AppProviders } from '@/src/startup/AppProviders';
 import { createAppRuntime } from '@/src/startup/createAppRuntime';
@@ -8,13 +9,20 @@ import { buildTape } from './builders';
 import { createTestDevice } from './testDevice';
 import { advanceTime, openTape, pressButton } from './userActions';
 
+/** React's profiler calls this on every commit of the app. */
+export const onAppRender = jest.fn();
+
 /** Launches the real routes on `device`, after terminating any running instance. */
 export async function launchApp(device, initialUrl = '/') {
   cleanup();
   const runtime = await createAppRuntime(device.services);
   renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onAppRender}>
+        <AppProviders runtime={runtime}>{children}</AppProviders>
+      </Profiler>
+    ),
   });
   await advanceTime(0);
 }

@@ -1,5 +1,6 @@
 import 'expo-router/testing-library';
 import { format } from 'node:util';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // The router's testing library replaces Reanimated with a stub. Drag tests need the real one.
@@ -25,10 +26,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
 
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const consoleMessages = [];
 
 beforeEach(() => {
   jest.useFakeTimers();
+  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
   for (const method of ['error', 'warn']) {
     jest
       .spyOn(console, method)
