@@ -3,6 +3,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { BOLD_PRINT_FONT_FAMILY, LABEL_FONTS, PRINT_FONT_FAMILY } from '@/constants/labelFonts';
 import { encodeAdvanceWidths } from '@/src/artwork/advanceWidths';
+import type { FontFamily } from '@/src/theme/fontAssets';
+
+import { getFontPath } from './getFontPath';
 
 /** Lengths are distances from the baseline, in em. */
 type FontMetrics = {
@@ -17,7 +20,7 @@ type FontMetrics = {
 const ASCII_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 const OUTPUT_PATH = 'src/artwork/fontMetrics.json';
 
-const FONT_FAMILIES = [
+const FONT_FAMILIES: FontFamily[] = [
   ...LABEL_FONTS.map((font) => font.family),
   PRINT_FONT_FAMILY,
   BOLD_PRINT_FONT_FAMILY,
@@ -26,11 +29,8 @@ const FONT_FAMILIES = [
 const MEASURED_CHARACTER =
   /[\x20-\x7E\xA0-\xFF\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{P}\p{Sc}]/u;
 
-/** Maps `BebasNeue_400Regular` to `bebas-neue/400Regular/BebasNeue_400Regular.ttf`. */
-function openFont(fontFamily: string): Font {
-  const [name = '', weight] = fontFamily.split('_');
-  const packageName = name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
-  const fontPath = `node_modules/@expo-google-fonts/${packageName}/${weight}/${fontFamily}.ttf`;
+function openFont(fontFamily: FontFamily): Font {
+  const fontPath = getFontPath(fontFamily);
   const font = create(readFileSync(fontPath));
   if ('fonts' in font) {
     throw new Error(`${fontPath} is a font collection; expected a single font.`);

@@ -3,7 +3,7 @@ import { buildSharePayload, type SharePayload } from '@/src/sharing/sharePayload
 import type { AppRuntime } from '@/src/stores/appRuntime';
 import { createTape } from '@/src/tape/createTape';
 import type { Tape } from '@/src/tape/types';
-import { createSuccess, type Result } from '@/src/utils/result';
+import { mapResult, type Result } from '@/src/utils/result';
 
 function serializeContent(tape: Tape): string {
   return serializeMixtapeFile(buildSharePayload(tape, false));
@@ -33,6 +33,5 @@ export async function keepTape(
   const keptTape = findIdenticalTape(tapes.values(), receivedTape) ?? receivedTape;
   saveTape({ ...keptTape, deletedAt: undefined });
   sessionStore.getState().setLibraryTab('received');
-  const result = await flushWrites();
-  return result.ok ? createSuccess(keptTape.id) : result;
+  return mapResult(await flushWrites(), () => keptTape.id);
 }

@@ -1,10 +1,6 @@
 import type { Services } from '@/src/services/services';
 import { resolveIncomingUrl, type UnwrapPath } from '@/src/sharing/incomingUrl';
-
-/** iOS spells one file's URI with or without `/private`, so files are compared by name. */
-function getFileName(fileUri: string): string {
-  return decodeURIComponent(fileUri.slice(fileUri.lastIndexOf('/') + 1)).normalize();
-}
+import { isSameFileUri } from '@/src/utils/isSameFileUri';
 
 /**
  * Finds two kinds of tape: the launch URL, which the router drops when Android takes over 150 ms to
@@ -18,8 +14,7 @@ export async function listMissedUnwrapPaths(
     links.getInitialUrl(),
     files.listInboxFiles(),
   ]);
-  const initialFileName = initialUrl?.startsWith('file:') ? getFileName(initialUrl) : null;
-  const leftoverUris = inboxUris.filter((uri) => getFileName(uri) !== initialFileName);
+  const leftoverUris = inboxUris.filter((uri) => !isSameFileUri(uri, initialUrl ?? ''));
   const missedUrls = initialUrl && !isInitialUrlOpen ? [...leftoverUris, initialUrl] : leftoverUris;
   return missedUrls.flatMap((url) => resolveIncomingUrl(url) ?? []);
 }

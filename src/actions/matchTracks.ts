@@ -11,7 +11,7 @@ import type {
 } from '@/src/streaming/types';
 import { getValidIsrc, getValidTrackId } from '@/src/tape/identifiers';
 import type { CatalogTrack } from '@/src/tape/types';
-import { mapResult } from '@/src/utils/mapResult';
+import { mapResult } from '@/src/utils/result';
 import { splitIntoChunks } from '@/src/utils/splitIntoChunks';
 
 import { createSearchStage, runMatchStages, type MatchStage } from './runMatchStages';

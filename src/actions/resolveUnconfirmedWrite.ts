@@ -1,6 +1,5 @@
 import type { PlaylistCheckpoint, StreamingClient, StreamingResult } from '@/src/streaming/types';
-import { mapResult } from '@/src/utils/mapResult';
-import { createSuccess } from '@/src/utils/result';
+import { createSuccess, mapResult } from '@/src/utils/result';
 import { sleepMs } from '@/src/utils/sleepMs';
 
 async function findPlaylistId(

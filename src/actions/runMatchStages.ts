@@ -6,8 +6,7 @@ import type {
   TrackMatch,
 } from '@/src/streaming/types';
 import type { CatalogTrack } from '@/src/tape/types';
-import { mapResult } from '@/src/utils/mapResult';
-import { createSuccess } from '@/src/utils/result';
+import { createSuccess, mapResult } from '@/src/utils/result';
 import { runWithConcurrency } from '@/src/utils/runWithConcurrency';
 
 const MAX_CONCURRENT_REQUESTS = 6;

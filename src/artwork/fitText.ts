@@ -1,4 +1,5 @@
 import type { FontFamily } from '@/src/theme/fontAssets';
+import { splitGraphemes } from '@/src/utils/splitGraphemes';
 
 import FONT_METRICS from './fontMetrics.json';
 import { measureTextWidth } from './measureText';
@@ -25,8 +26,6 @@ const DIACRITIC_HEIGHT_EM = 0.25;
 const FALLBACK_DESCENDER_EM = 0.3;
 
 const NON_ASCII_GLYPH = /[^\x20-\x7E\p{P}]/u;
-/** A flag, or a character with its marks, modifiers and joined characters. */
-const GRAPHEMES = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\u200D.|[\p{M}\p{Cf}\p{Emoji_Modifier}])*/gu;
 
 /** Returns how far the glyphs of `text` can extend from the baseline, in em. */
 function getInkExtent(text: string, fontFamily: FontFamily): InkExtent {
@@ -53,7 +52,7 @@ function balanceLines(segments: string[], fontFamily: FontFamily): string[] {
     .filter((line) => line !== '');
 }
 
-function layOutLines(lines: string[], { box, fontFamily, maxFontSize }: TextFrame): FittedText {
+function layoutLines(lines: string[], { box, fontFamily, maxFontSize }: TextFrame): FittedText {
   const { ascent, descent } = FONT_METRICS[fontFamily];
   const { above, below } = getInkExtent(lines.join(''), fontFamily);
   const linePitchEm = above + below + LINE_GAP_EM;
@@ -81,13 +80,13 @@ export function fitText(text: string, frame: TextFrame): FittedText {
   }
   const breakOptions = [
     { segments: line.split(/( )/), minGain: WORD_BREAK_MIN_GAIN },
-    { segments: line.match(GRAPHEMES) ?? [], minGain: CHARACTER_BREAK_MIN_GAIN },
+    { segments: splitGraphemes(line), minGain: CHARACTER_BREAK_MIN_GAIN },
   ];
   return breakOptions.reduce(
     (best, { segments, minGain }) => {
-      const candidate = layOutLines(balanceLines(segments, frame.fontFamily), frame);
+      const candidate = layoutLines(balanceLines(segments, frame.fontFamily), frame);
       return candidate.fontSize > best.fontSize * minGain ? candidate : best;
     },
-    layOutLines([line], frame)
+    layoutLines([line], frame)
   );
 }

@@ -1,8 +1,8 @@
 import type { FontFamily } from '@/src/theme/fontAssets';
+import { memoize } from '@/src/utils/memoize';
 
 import { decodeAdvanceWidths, type AdvanceWidths } from './advanceWidths';
 import FONT_METRICS from './fontMetrics.json';
-import { memoize } from './memoize';
 
 const MISSING_GLYPH_WIDTH = 1;
 const EMOJI_WIDTH = 1.3;

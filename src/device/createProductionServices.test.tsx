@@ -5,9 +5,6 @@ import { FREE_ENTITLEMENT } from '@/src/entitlement/types';
 
 import { createProductionServices } from './createProductionServices';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 function createServices({ platform = Platform.OS, regionCode = 'GB' } = {}) {

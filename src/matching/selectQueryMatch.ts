@@ -8,6 +8,7 @@ import type { TrackMetadata } from './types';
 import { findVersionKinds, haveSameEdition, isReleaseWord } from './vocabulary';
 import { buildKey, hasCommonWord, isSubset, splitWords } from './words';
 
+type ParsedQuery = { requiredWords: string[]; queryWords: string[] };
 type Remainder = { before: string[]; after: string[] };
 
 const CONNECTIVES = ['by', 'feat', 'featuring', 'ft', 'with', 'x', 'music'];
@@ -107,8 +108,11 @@ function isRequestedArtist({ before, after }: Remainder, track: ParsedTrack): bo
   );
 }
 
-function getPenalties(query: string, track: ParsedTrack): Penalties | null {
-  const remainder = removeTitle(splitQuery(removeOptionalQualifiers(query)), track);
+function getPenalties(
+  { requiredWords, queryWords }: ParsedQuery,
+  track: ParsedTrack
+): Penalties | null {
+  const remainder = removeTitle(requiredWords, track);
   if (!remainder || !isRequestedArtist(remainder, track)) {
     return null;
   }
@@ -118,7 +122,6 @@ function getPenalties(query: string, track: ParsedTrack): Penalties | null {
   if (!isRequestedVersion(extraWords, track) || (isImitator(track) && !hasFullName)) {
     return null;
   }
-  const queryWords = splitQuery(query);
   return [
     Number(!hasFullName),
     findUnknownWords(queryWords, track).length,
@@ -132,5 +135,11 @@ export function selectQueryMatch<Candidate extends TrackMetadata>(
   query: string,
   candidates: readonly Candidate[]
 ): Candidate | null {
-  return selectLowestPenalty(candidates, (candidate) => getPenalties(query, parseTrack(candidate)));
+  const parsedQuery = {
+    requiredWords: splitQuery(removeOptionalQualifiers(query)),
+    queryWords: splitQuery(query),
+  };
+  return selectLowestPenalty(candidates, (candidate) =>
+    getPenalties(parsedQuery, parseTrack(candidate))
+  );
 }

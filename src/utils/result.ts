@@ -8,6 +8,14 @@ export function createFailure<const Failure>(error: Failure): Result<never, Fail
   return { ok: false, error };
 }
 
+/** Applies `transform` to the value of a success, and returns a failure unchanged. */
+export function mapResult<Value, Mapped, Failure>(
+  result: Result<Value, Failure>,
+  transform: (value: Value) => Mapped
+): Result<Mapped, Failure> {
+  return result.ok ? createSuccess(transform(result.value)) : result;
+}
+
 /** A failure of a platform call. `cause` is the value that the call threw. */
 export type ThrownFailure<Code> = { code: Code; cause: unknown };
 

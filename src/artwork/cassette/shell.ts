@@ -1,9 +1,9 @@
 import type { Design, Finish } from '@/constants/designs';
+import { memoize } from '@/src/utils/memoize';
 
 import { BLACK, darkenColor, lightenColor, WHITE } from '../color';
 import { createDiagonalGradient, createVerticalGradient, type Layer, type Shape } from '../drawing';
 import { createLightStops, FINISH_STOPS } from '../finishes';
-import { memoize } from '../memoize';
 import { getNoise } from '../noise';
 import {
   createCirclePath,

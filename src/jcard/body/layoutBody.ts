@@ -1,7 +1,7 @@
-import { memoize } from '@/src/artwork/memoize';
 import { insetRect, type Rect } from '@/src/artwork/paths';
 import { getSideTracks } from '@/src/tape/sides';
 import { SIDES } from '@/src/tape/types';
+import { memoize } from '@/src/utils/memoize';
 
 import type { CardStyle } from '../cardStyle';
 import { FLAP, FOLD_OUTS, STRIPES_TOP, TEXT_INSET } from '../dimensions';

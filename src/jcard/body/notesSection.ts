@@ -5,7 +5,7 @@ import { addHeading, type Row, type Section } from './flow';
 import type { Format } from './formats';
 import { createHeadingRow } from './heading';
 import { embedDirection, isRtlParagraph } from '../text/direction';
-import { splitGraphemes, type Grapheme } from '../text/graphemes';
+import { measureGraphemes, type Grapheme } from '../text/graphemes';
 import { takeLine } from '../text/lineBreaking';
 import { createRegularSpan, createTextRun, getCenteredBaseline } from '../text/textRuns';
 
@@ -18,7 +18,10 @@ export function measureNotes(linerNotes: string, joinsLines: boolean): NoteGraph
   const text = joinsLines ? linerNotes.replace(/\n+/g, ' / ') : linerNotes;
   return text.split(/(?<=\n)/).flatMap((paragraph) => {
     const isRtl = isRtlParagraph(paragraph);
-    return splitGraphemes(paragraph, PRINT_FONT_FAMILY).map((grapheme) => ({ ...grapheme, isRtl }));
+    return measureGraphemes(paragraph, PRINT_FONT_FAMILY).map((grapheme) => ({
+      ...grapheme,
+      isRtl,
+    }));
   });
 }
 

@@ -2,7 +2,7 @@ import { BOLD_PRINT_FONT_FAMILY, PRINT_FONT_FAMILY } from '@/constants/labelFont
 
 import type { Format } from './formats';
 import { embedDirection, isRtlParagraph } from '../text/direction';
-import { measureLineEm, splitGraphemes, sumWidthsEm, type Grapheme } from '../text/graphemes';
+import { measureLineEm, measureGraphemes, sumWidthsEm, type Grapheme } from '../text/graphemes';
 import { clampLines } from '../text/lineBreaking';
 import type { JCardTrack } from '../types';
 
@@ -32,8 +32,8 @@ export function measureTrack(
 ): MeasuredTrack {
   return {
     number: index + 1,
-    title: measureField(title, splitGraphemes(title, BOLD_PRINT_FONT_FAMILY)),
-    artist: measureField(artist, splitGraphemes(artist, PRINT_FONT_FAMILY)),
+    title: measureField(title, measureGraphemes(title, BOLD_PRINT_FONT_FAMILY)),
+    artist: measureField(artist, measureGraphemes(artist, PRINT_FONT_FAMILY)),
     durationMs,
   };
 }

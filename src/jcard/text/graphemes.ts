@@ -1,11 +1,8 @@
 import { measureTextWidth } from '@/src/artwork/measureText';
 import type { FontFamily } from '@/src/theme/fontAssets';
+import { splitGraphemes } from '@/src/utils/splitGraphemes';
 
 export type Grapheme = { text: string; widthEm: number };
-
-/** A line feed, a flag, or a character with its marks, skin tone, tags and the emoji joined to it. */
-const GRAPHEMES =
-  /\n|\p{Regional_Indicator}{2}|[^](?:[\p{M}\u{E0020}-\u{E007F}]|(?<=\p{Emoji_Modifier_Base})\p{Emoji_Modifier}|\u200D\p{Extended_Pictographic}?){0,7}/gu;
 
 // The bundled fonts lack these scripts, so their widths depend on the device's fonts.
 const NARROW_SCRIPT = /[\u05D0-\u05EA\u0621-\u06FF\u0E01-\u0E5B]/;
@@ -24,9 +21,8 @@ function measureGraphemeEm(text: string, fontFamily: FontFamily): number {
   return Math.max(measureTextWidth(text, fontFamily), minWidthEm);
 }
 
-/** Splits `text` into the units that a line break or an ellipsis must not divide. */
-export function splitGraphemes(text: string, fontFamily: FontFamily): Grapheme[] {
-  return (text.match(GRAPHEMES) ?? []).map((grapheme) => ({
+export function measureGraphemes(text: string, fontFamily: FontFamily): Grapheme[] {
+  return splitGraphemes(text).map((grapheme) => ({
     text: grapheme,
     widthEm: measureGraphemeEm(grapheme, fontFamily),
   }));
@@ -41,7 +37,7 @@ export function sumWidthsEm(graphemes: readonly Grapheme[]): number {
 }
 
 export function measureLineEm(text: string, fontFamily: FontFamily): number {
-  return sumWidthsEm(splitGraphemes(text, fontFamily));
+  return sumWidthsEm(measureGraphemes(text, fontFamily));
 }
 
 /** Whether a line that is estimated to fill `fillRatio` of its box could print wider than it. */

@@ -3,7 +3,7 @@ import type { Rect } from '@/src/artwork/paths';
 
 import { MIN_FONT_SIZE } from '../dimensions';
 import { embedDirection, isRtlParagraph } from './direction';
-import { splitGraphemes, type Grapheme } from './graphemes';
+import { measureGraphemes, type Grapheme } from './graphemes';
 import { wrapLines, type Line } from './lineBreaking';
 import { ALIGN_RATIOS, createTextRun } from './textRuns';
 import type { TextAlign, TextRun } from '../types';
@@ -60,7 +60,7 @@ function fitText(
 
 /** Returns the height that `text` needs at the minimum font size. */
 export function measureMinHeight(text: string, width: number, font: LabelFont): number {
-  const lines = wrapLines(splitGraphemes(text, font.family), width / MIN_FONT_SIZE, 'anywhere');
+  const lines = wrapLines(measureGraphemes(text, font.family), width / MIN_FONT_SIZE, 'anywhere');
   return lines.length * getProportions(text, font).lineHeightEm * MIN_FONT_SIZE;
 }
 
@@ -68,7 +68,7 @@ export function measureMinHeight(text: string, width: number, font: LabelFont): 
 export function layoutLabelText(text: string, box: Rect, style: LabelTextStyle): TextRun[] {
   const { font, color, align, maxCapHeight } = style;
   const { capHeightEm, lineHeightEm } = getProportions(text, font);
-  const graphemes = splitGraphemes(text, font.family);
+  const graphemes = measureGraphemes(text, font.family);
   const { fontSize, lines } = fitText(graphemes, box, maxCapHeight / capHeightEm, lineHeightEm);
   const isRtl = isRtlParagraph(text);
   const x = box.x + box.width * ALIGN_RATIOS[align];

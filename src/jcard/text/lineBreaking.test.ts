@@ -1,10 +1,10 @@
 import { PRINT_FONT_FAMILY } from '@/constants/labelFonts';
 
-import { splitGraphemes } from './graphemes';
+import { measureGraphemes } from './graphemes';
 import { clampLines, wrapLines } from './lineBreaking';
 
 function buildMonospacedGraphemes(text) {
-  return splitGraphemes(text, PRINT_FONT_FAMILY).map((grapheme) => ({ ...grapheme, widthEm: 1 }));
+  return measureGraphemes(text, PRINT_FONT_FAMILY).map((grapheme) => ({ ...grapheme, widthEm: 1 }));
 }
 
 describe('wrapLines', () => {

@@ -1,6 +1,5 @@
 import type { AppleMusicAuthorizer } from '@/src/services/authorizers';
-import { mapResult } from '@/src/utils/mapResult';
-import { createFailure } from '@/src/utils/result';
+import { createFailure, mapResult } from '@/src/utils/result';
 
 import { parseResponse } from '../http/parseResponse';
 import type { StreamingResult, StreamingServices } from '../types';

@@ -1,6 +1,5 @@
 import type { CatalogTrack } from '@/src/tape/types';
-import { mapResult } from '@/src/utils/mapResult';
-import { createSuccess } from '@/src/utils/result';
+import { createSuccess, mapResult } from '@/src/utils/result';
 import { replaceLoneSurrogates } from '@/src/utils/text';
 
 import type { SendApiRequest } from '../http/apiRequest';
