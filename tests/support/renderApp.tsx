@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 
@@ -14,7 +14,7 @@ export const onAppRender = jest.fn();
 
 /** Launches the real routes on `device`, after terminating any running instance. */
 export async function launchApp(device, initialUrl = '/') {
-  cleanup();
+  await cleanupAsync();
   const runtime = await createAppRuntime(device.services);
   renderRouter('./app', {
     initialUrl,
@@ -29,6 +29,7 @@ export async function launchApp(device, initialUrl = '/') {
 
 /** Launches the app on a new device and returns it. See `createTestDevice` for the options. */
 export async function renderApp(options) {
+  await cleanupAsync();
   const device = await createTestDevice(options);
   await launchApp(device);
   return device;

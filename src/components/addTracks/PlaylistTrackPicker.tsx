@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { CatalogTrackRow } from '@/src/components/streaming/CatalogTrackRow';
 import { PagedListView } from '@/src/components/streaming/PagedListView';
-import { TrackArtwork } from '@/src/components/tape/TrackArtwork';
 import { AppText } from '@/src/components/ui/AppText';
 import { BottomBar } from '@/src/components/ui/BottomBar';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
-import { InsetRow } from '@/src/components/ui/InsetRow';
 import { SelectionMark } from '@/src/components/ui/SelectionMark';
 import { useAppRuntime } from '@/src/hooks/useAppRuntime';
 import { usePagedList } from '@/src/hooks/usePagedList';
 import type { PlaylistItem } from '@/src/streaming/types';
 import type { CatalogTrack, StreamingService } from '@/src/tape/types';
 import { toggleItem } from '@/src/utils/toggleItem';
+
+import { UnselectableRow } from './UnselectableRow';
 
 type Props = {
   service: StreamingService;
@@ -42,15 +42,7 @@ export function PlaylistTrackPicker({
 
   function renderRow(item: PlaylistItem): ReactNode {
     if (item.type === 'unselectable') {
-      const reason = t(`addTracks.playlist.unselectable.${item.reason}`);
-      return (
-        <InsetRow
-          leading={<TrackArtwork />}
-          title={item.title}
-          subtitle={item.artist}
-          value={reason}
-        />
-      );
+      return <UnselectableRow item={item} />;
     }
     const isSelected = selection.includes(item.track);
     return (

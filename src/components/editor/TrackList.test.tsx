@@ -62,12 +62,13 @@ describe('swiping', () => {
     expect(getStoredTitles(device, 'A')).toEqual(['Song A1', 'Song A3']);
   });
 
-  it('keeps the track after a short swipe', async () => {
+  it('keeps the track, still pressable, after a short swipe', async () => {
     await renderOpenTape({ sideACount: 1 });
 
     await swipeTrackLeft(/^Song A1/, 40);
+    await pressButton(/^Song A1/);
 
-    expect(screen.getByText('Song A1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Song note')).toBeOnTheScreen();
   });
 
   it('restores the track at its position on Undo', async () => {

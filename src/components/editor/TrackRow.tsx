@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -36,6 +36,8 @@ export const TrackRow = memo(function TrackRow(props: Props): ReactNode {
   const { moveTrack, removeTrack } = trackActions;
   const { side, position } = track;
   const { t } = useTranslation();
+  // The row moves with the finger, so the end of a swipe could count as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const accessibilityActions = [
     position > 0 && {
@@ -72,6 +74,8 @@ export const TrackRow = memo(function TrackRow(props: Props): ReactNode {
         overshootRight={false}
         animationOptions={springConfig}
         renderRightActions={renderDeleteAction}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableOpen={() => removeTrack(track)}>
         <View className="bg-cell">
           <View className="flex-row">
@@ -79,7 +83,7 @@ export const TrackRow = memo(function TrackRow(props: Props): ReactNode {
               className="flex-1 flex-row pl-4"
               aria-label={formatTrackLabel(t, track, track.note)}
               accessibilityHint={t('editor.track.hint')}
-              onPress={() => onPress(track)}
+              onPress={() => !isSwiping && onPress(track)}
               {...buildAccessibilityActionProps(accessibilityActions)}>
               <TrackSummary track={track} />
             </Tappable>

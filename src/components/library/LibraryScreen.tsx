@@ -26,7 +26,7 @@ export function LibraryScreen(): ReactNode {
   const tab = useSessionStore((state) => state.libraryTab);
   const [mode, setMode] = useState<LibraryMode>('browse');
   const [query, setQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
 
   // Only IDs are selected, so an edit re-renders at most the cell of its own tape.
   const tapeIds = useTapeStore((state) => {
@@ -36,15 +36,18 @@ export function LibraryScreen(): ReactNode {
     return visibleTapes.map((tape) => tape.id);
   });
 
+  // Keeping an incoming tape switches the tab, which must not leave hidden tapes selected.
+  const selectedIds = checkedIds.filter((tapeId) => tapeIds.includes(tapeId));
+
   const toggleSelection = useCallback(
-    (tapeId: string) => setSelectedIds((current) => toggleItem(current, tapeId)),
+    (tapeId: string) => setCheckedIds((current) => toggleItem(current, tapeId)),
     []
   );
 
   function resetMode(): void {
     setMode('browse');
     setQuery('');
-    setSelectedIds([]);
+    setCheckedIds([]);
   }
 
   useBackButton(mode !== 'browse', resetMode);

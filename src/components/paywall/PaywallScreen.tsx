@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { TERMS_URL } from '@/constants/storeUrls';
 import { AppText } from '@/src/components/ui/AppText';
-import { BottomBar } from '@/src/components/ui/BottomBar';
 import { Button } from '@/src/components/ui/Button';
 import { Screen } from '@/src/components/ui/Screen';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
@@ -32,6 +31,7 @@ export function PaywallScreen(preview: Partial<PaywallPreview>): ReactNode {
   const { offers, reloadOffers } = useOffers();
   const { isBusy, outcome, purchasePlan, restorePurchases } = usePurchases();
   const [planId, setPlanId] = useState<PlanId>('annual');
+  const isPlanOffered = offers?.ok && offers.value.some((offer) => offer.planId === planId);
   const isUnavailable = offers?.ok === false && offers.error.code === 'unavailable';
 
   // Covers a purchase, a restore, and a pending purchase that is approved later.
@@ -61,39 +61,40 @@ export function PaywallScreen(preview: Partial<PaywallPreview>): ReactNode {
       <ScreenHeader leading="close" title={t('paywall.title')} />
       <ScreenScrollView>
         <PremiumBenefits {...preview} />
-        {!offers && <Spinner />}
-        {offers?.ok && (
-          <View className="gap-2.5">
+        {/* Subscribe scrolls with the plans, so it is never in view without the price. */}
+        <View className="grow justify-end gap-3">
+          {!offers && <Spinner />}
+          {offers?.ok && (
             <PlanPicker offers={offers.value} selectedPlanId={planId} onSelect={setPlanId} />
+          )}
+          {renderStatus()}
+          <Button
+            label={t('paywall.subscribe')}
+            isBusy={isBusy}
+            isDisabled={!isOnline || !isPlanOffered}
+            onPress={() => purchasePlan(planId)}
+          />
+          {offers?.ok && (
             <AppText variant="footnote" color="secondary" className="text-center">
               {t('paywall.renewalTerms')}
             </AppText>
+          )}
+          <View className="flex-row flex-wrap justify-evenly">
+            <Button
+              variant="plain"
+              label={t('paywall.restore')}
+              isDisabled={isBusy || isUnavailable}
+              onPress={restorePurchases}
+            />
+            <Button variant="plain" label={t('paywall.terms')} onPress={() => openUrl(TERMS_URL)} />
+            <Button
+              variant="plain"
+              label={t('settings.privacy.title')}
+              onPress={() => openScreen('/privacy')}
+            />
           </View>
-        )}
-      </ScreenScrollView>
-      <BottomBar>
-        {renderStatus()}
-        <Button
-          label={t('paywall.subscribe')}
-          isBusy={isBusy}
-          isDisabled={!isOnline || !offers?.ok}
-          onPress={() => purchasePlan(planId)}
-        />
-        <View className="flex-row flex-wrap justify-evenly">
-          <Button
-            variant="plain"
-            label={t('paywall.restore')}
-            isDisabled={isBusy || isUnavailable}
-            onPress={restorePurchases}
-          />
-          <Button variant="plain" label={t('paywall.terms')} onPress={() => openUrl(TERMS_URL)} />
-          <Button
-            variant="plain"
-            label={t('settings.privacy.title')}
-            onPress={() => openScreen('/privacy')}
-          />
         </View>
-      </BottomBar>
+      </ScreenScrollView>
     </Screen>
   );
 }

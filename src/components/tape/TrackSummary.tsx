@@ -29,7 +29,7 @@ export function TrackSummary({ track, leading, detail }: Props): ReactNode {
       <View className="flex-1">
         {/* The end of a title names its version, so it is never shortened. */}
         <AppText variant="rowTitle">{track.title}</AppText>
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
           {track.explicit === true && (
             <View className="rounded-[3px] bg-fill px-1">
               <AppText variant="badge" color="secondary" aria-label={t('common.explicit')}>
@@ -37,8 +37,11 @@ export function TrackSummary({ track, leading, detail }: Props): ReactNode {
               </AppText>
             </View>
           )}
-          <AppText variant="caption" color="secondary" className="flex-1">
+          <AppText variant="caption" color="secondary" className="shrink grow">
             {track.artist}
+          </AppText>
+          <AppText variant="caption" color="secondary" style={{ fontVariant: ['tabular-nums'] }}>
+            {formatDurationMs(track.durationMs)}
           </AppText>
         </View>
         {Boolean(detail) && (
@@ -52,9 +55,6 @@ export function TrackSummary({ track, leading, detail }: Props): ReactNode {
           </AppText>
         )}
       </View>
-      <AppText variant="caption" color="secondary" style={{ fontVariant: ['tabular-nums'] }}>
-        {formatDurationMs(track.durationMs)}
-      </AppText>
     </View>
   );
 }

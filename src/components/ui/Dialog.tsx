@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 
@@ -10,9 +11,12 @@ type Props = { children: ReactNode; onClose: () => void };
 /** A card over the screen that stays above the keyboard. Android's back button closes it. */
 export function Dialog({ children, onClose }: Props): ReactNode {
   const palette = usePalette();
+  // A native modal would otherwise cover a tape that arrives while the dialog is open.
+  const isFocused = useIsFocused();
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

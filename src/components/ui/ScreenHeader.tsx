@@ -32,6 +32,8 @@ export function ScreenHeader({ title, leading = 'back', trailing, onStepBack }: 
         variant="heading"
         className="flex-1 text-center"
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {title}
       </AppText>

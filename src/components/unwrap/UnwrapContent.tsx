@@ -60,6 +60,7 @@ export function UnwrapContent({ payload, incomingTape }: Props): ReactNode {
         <BottomBar>
           <Button
             label={t('playlistExport.title')}
+            isDisabled={payload.tracks.length === 0}
             onPress={() => keepAndContinue((tapeId) => openScreen(`/tape/${tapeId}/export`))}
           />
           <Button
