@@ -20,7 +20,9 @@ import type { TrackActions } from './useTrackEditing';
 
 /** Limits the list's pan gesture to the drag handles, which leaves swipes and Back working. */
 const DRAG_HIT_SLOP = { right: 0, width: 72 };
-const DRAG_ACTIVATION_DISTANCE = 20;
+
+/** The pan gesture loses to scrolling until a row is lifted, and then follows the finger at once. */
+const PAN_ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 
 /** As narrow as the content, so that `DRAG_HIT_SLOP` covers the handles on a tablet too. */
 const CONTAINER_STYLE = { ...COLUMN_STYLE, flex: 1, paddingHorizontal: 0 };
@@ -39,6 +41,7 @@ export function TrackList(props: Props): ReactNode {
   const { ref, tape, trackActions, header, footer, onTrackPress, onViewportResize } = props;
   const reduceMotion = useIsMotionReduced() ? ReduceMotion.Always : ReduceMotion.Never;
   const springConfig = useMemo(() => ({ reduceMotion }), [reduceMotion]);
+  const [isDragging, setIsDragging] = useState(false);
   const [rejectedDropCount, setRejectedDropCount] = useState(0);
   const rows = useMemo(
     () => buildTrackListRows(tape.tracks, rejectedDropCount),
@@ -66,7 +69,13 @@ export function TrackList(props: Props): ReactNode {
     [onTrackPress, springConfig, tape.id, trackActions]
   );
 
+  function handleDragBegin(): void {
+    setIsDragging(true);
+    triggerHaptic('light');
+  }
+
   function handleDragEnd({ data, from, to }: DragEndParams<TrackListRow>): void {
+    setIsDragging(false);
     const droppedRow = data[to];
     if (from === to || droppedRow?.type !== 'track') {
       return;
@@ -97,11 +106,11 @@ export function TrackList(props: Props): ReactNode {
           {footer}
         </>
       }
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      activationDistance={PAN_ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
       dragHitSlop={DRAG_HIT_SLOP}
       animationConfig={springConfig}
       onContainerLayout={({ layout }) => onViewportResize(layout.height)}
-      onDragBegin={() => triggerHaptic('light')}
+      onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => triggerHaptic('selection')}
       onDragEnd={handleDragEnd}
     />
