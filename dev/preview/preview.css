@@ -3,3 +3,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* The image capture finds a font's baseline with an inline image, which Tailwind makes a block. */
+span + img {
+  display: inline;
+}

@@ -17,7 +17,7 @@ const SERIAL_NUMBER_DIGITS = 6;
 /** Keeps the serial number within Spotify's 300 characters, even after surrogate pairs. */
 const MAX_DESCRIPTION_LENGTH = 140;
 
-export function createPlaylistCheckpoint(createUuid: CreateUuid): PlaylistCheckpoint {
+function createPlaylistCheckpoint(createUuid: CreateUuid): PlaylistCheckpoint {
   const digits = createUuid().slice(-SERIAL_NUMBER_DIGITS).toUpperCase();
   return { serialNumber: `#${digits}`, addedTrackIds: [] };
 }
@@ -84,7 +84,7 @@ async function writeNewPlaylist(
  * Creates a playlist with `content`, continuing from `checkpoint`. Called again with the returned
  * checkpoint, it reuses the playlist and adds only the tracks that the playlist lacks.
  */
-export async function createPlaylist(
+async function createPlaylist(
   client: StreamingClient,
   content: PlaylistContent,
   checkpoint: PlaylistCheckpoint

@@ -8,7 +8,7 @@ import type { Rect } from './paths';
 export type TextFrame = { box: Rect; fontFamily: FontFamily; maxFontSize: number };
 
 /** `centerY` is the middle of the line box: halfway between the font's ascent and descent. */
-export type FittedText = { fontSize: number; lines: { text: string; centerY: number }[] };
+type FittedText = { fontSize: number; lines: { text: string; centerY: number }[] };
 
 type InkExtent = { above: number; below: number };
 

@@ -12,7 +12,7 @@ import {
   type Placement,
 } from './paths';
 
-export type PatternPath = { d: string; fill: string; opacity?: number };
+type PatternPath = { d: string; fill: string; opacity?: number };
 
 type Grid = { spacing: number; jitter: number; maxRotationDegrees: number };
 type Cell = Placement & { row: number; column: number };

@@ -80,7 +80,7 @@ export type ClipboardService = {
   writeText(text: string): Promise<void>;
 };
 
-export type AlertButton<Id extends string> = {
+type AlertButton<Id extends string> = {
   id: Id;
   label: string;
   style?: 'cancel' | 'destructive';

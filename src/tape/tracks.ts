@@ -12,7 +12,7 @@ import {
   type TrackEntry,
 } from './types';
 
-export type SideFullFailure = { code: 'sideFull' };
+type SideFullFailure = { code: 'sideFull' };
 
 function deriveSourceService(tracks: readonly TrackEntry[]): Tape['sourceService'] {
   const [firstService, secondService] = new Set(tracks.map((track) => track.service));

@@ -14,7 +14,7 @@ import { removeMarkup } from './removeMarkup';
 /** The caller refuses a list with more entries, since each one costs a search. */
 export const MAX_TRACKLIST_LINES = 200;
 
-export type TracklistEntry = { query: string; side?: Side };
+type TracklistEntry = { query: string; side?: Side };
 
 type SectionLine = { text: string; side?: Side };
 

@@ -25,7 +25,7 @@ import {
 import { getMusicNotePaths, getPatternPaths } from '../patterns';
 
 /** `strip` is torn out first. Until then it overlaps the torn edges of the other two pieces. */
-export type PaperPieces = { top: Drawing; bottom: Drawing; strip: Drawing };
+type PaperPieces = { top: Drawing; bottom: Drawing; strip: Drawing };
 
 /** -1 is the upper edge of the tear, and 1 the lower edge. */
 type EdgeSign = -1 | 1;

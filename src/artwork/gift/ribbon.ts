@@ -10,7 +10,7 @@ import {
 import { createRectPath, insetRect, transformPath, type Point, type Rect } from '../paths';
 import { PAPER } from './paper';
 
-export type RibbonPieces = Record<'horizontal' | 'vertical' | 'tails' | 'loops' | 'knot', Drawing>;
+type RibbonPieces = Record<'horizontal' | 'vertical' | 'tails' | 'loops' | 'knot', Drawing>;
 
 export const KNOT_CENTER: Point = { x: 27, y: 22 };
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SearchResults } from '@/src/components/streaming/SearchResults';
 import { ServiceSwitcher } from '@/src/components/streaming/ServiceSwitcher';
+import { SongSearchField } from '@/src/components/streaming/SongSearchField';
 import { InlineMessage } from '@/src/components/ui/InlineMessage';
 import { InsetRow } from '@/src/components/ui/InsetRow';
 import { InsetSection } from '@/src/components/ui/InsetSection';
@@ -11,7 +12,6 @@ import { KeyboardAvoider } from '@/src/components/ui/KeyboardAvoider';
 import { Screen } from '@/src/components/ui/Screen';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { COLUMN_STYLE } from '@/src/components/ui/ScreenScrollView';
-import { SearchField } from '@/src/components/ui/SearchField';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { useScreenRouter } from '@/src/hooks/useScreenRouter';
 import { useConnectionStates } from '@/src/hooks/useStores';
@@ -56,14 +56,7 @@ export function TrackSearchScreen({ tape, initialSide }: Props): ReactNode {
       <ScreenHeader leading="close" title={t('editor.addTracks')} />
       <KeyboardAvoider>
         <View className="gap-2 py-1" style={COLUMN_STYLE}>
-          <SearchField
-            label={t('addTracks.search.label')}
-            placeholder={t('addTracks.search.placeholder', {
-              service: t(`streaming.names.${service}`),
-            })}
-            query={query}
-            onChange={setQuery}
-          />
+          <SongSearchField service={service} query={query} onChange={setQuery} />
           <ServiceSwitcher service={service} onChange={setService} />
           <SegmentedControl
             values={SIDES}

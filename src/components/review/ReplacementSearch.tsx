@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { CatalogTrackRow } from '@/src/components/streaming/CatalogTrackRow';
 import { SearchResults } from '@/src/components/streaming/SearchResults';
+import { SongSearchField } from '@/src/components/streaming/SongSearchField';
 import { KeyboardAvoider } from '@/src/components/ui/KeyboardAvoider';
 import { RoundButton } from '@/src/components/ui/RoundButton';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { COLUMN_STYLE } from '@/src/components/ui/ScreenScrollView';
-import { SearchField } from '@/src/components/ui/SearchField';
 import type { CatalogTrack, StreamingService } from '@/src/tape/types';
 
 type Props = {
@@ -49,14 +49,7 @@ export function ReplacementSearch({
       />
       <KeyboardAvoider>
         <View className="py-1" style={COLUMN_STYLE}>
-          <SearchField
-            label={t('addTracks.search.label')}
-            placeholder={t('addTracks.search.placeholder', {
-              service: t(`streaming.names.${service}`),
-            })}
-            query={query}
-            onChange={setQuery}
-          />
+          <SongSearchField service={service} query={query} onChange={setQuery} />
         </View>
         <SearchResults
           service={service}

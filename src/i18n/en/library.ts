@@ -54,8 +54,6 @@ export const library = {
     empty: 'No deleted tapes',
     remainingDays_one: '{{count}} day left',
     remainingDays_other: '{{count}} days left',
-    selectAll: 'Select All',
-    deselectAll: 'Deselect All',
     recoverSelected: 'Recover ({{count}})',
     purgeSelected: 'Delete Now ({{count}})',
     recovered_one: 'Tape recovered',
