@@ -89,3 +89,17 @@ it('keeps the text when the user cancels closing the sheet', async () => {
 
   expect(screen.getByLabelText('Tracklist')).toHaveDisplayValue('Toto - Africa');
 });
+
+it('marks the songs that will not fit', async () => {
+  await enterTracklist('Toto - Africa\nM83 - Midnight City', { sideACount: 12, sideBCount: 11 });
+
+  await pressButton('Find 2 songs');
+
+  expect(screen.getByRole('button', { name: /Won't fit/ })).toHaveAccessibleName(/^Midnight City/);
+});
+
+it('explains a list that has only links', async () => {
+  await enterTracklist('https://open.spotify.com/playlist/abc');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^No song names/);
+});

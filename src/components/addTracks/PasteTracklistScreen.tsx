@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { matchTracklist } from '@/src/actions/matchTracklist';
 import { MatchFlow } from '@/src/components/review/MatchFlow';
-import type { ReviewedTracks } from '@/src/components/review/types';
-import { Button } from '@/src/components/ui/Button';
+import type { ReviewedTrack } from '@/src/components/review/types';
 import { Screen } from '@/src/components/ui/Screen';
 import { useAppRuntime } from '@/src/hooks/useAppRuntime';
 import { useConfirm } from '@/src/hooks/useConfirm';
@@ -37,16 +36,8 @@ export function PasteTracklistScreen({ tape, side, service }: Props): ReactNode 
     })
   );
 
-  function renderAddButton(reviewedTracks: ReviewedTracks): ReactNode {
-    const tracks = reviewedTracks
-      .flatMap((track, index) => (track ? [{ ...track, side: lines[index]?.side }] : []))
-      .slice(0, freeSlotCount);
-    return (
-      <Button
-        label={t('addTracks.addSongs', { count: tracks.length })}
-        onPress={() => addTracks(tracks)}
-      />
-    );
+  function addReviewedTracks(reviewedTracks: ReviewedTrack[]): void {
+    addTracks(reviewedTracks.map(({ index, track }) => ({ ...track, side: lines[index]?.side })));
   }
 
   return (
@@ -57,7 +48,9 @@ export function PasteTracklistScreen({ tape, side, service }: Props): ReactNode 
           service={service}
           sources={queries.map((query) => ({ label: query, query }))}
           runMatching={(options) => matchTracklist(client, queries, options)}
-          renderConfirmation={renderAddButton}
+          capacity={freeSlotCount}
+          getConfirmLabel={(count) => t('addTracks.addSongs', { count })}
+          onConfirm={addReviewedTracks}
           onCancel={() => setIsSubmitted(false)}
         />
       ) : (

@@ -69,6 +69,9 @@ export function TracklistForm({
           />
         </View>
         <BottomBar>
+          {lineCount === 0 && text.trim() !== '' && (
+            <InlineMessage icon="info" message={t('addTracks.paste.noSongs')} />
+          )}
           {isTooLong && (
             <InlineMessage
               message={t('addTracks.paste.tooLong', { lineCount, maxCount: MAX_TRACKLIST_LINES })}

@@ -5,6 +5,7 @@ import { findCatalogTracks } from '@/tests/support/streamingHarness';
 import { getCreatedPlaylists, getStoredTapes } from '@/tests/support/testDevice';
 import {
   advanceTime,
+  answerAlert,
   doubleTapButton,
   pressButton,
   searchSongs,
@@ -147,7 +148,17 @@ describe('review', () => {
 
     await pressButton(/^Skip .*Five Past Nine/);
 
-    expect(screen.queryByRole('button', { name: 'Create playlist' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Create playlist' })).toBeDisabled();
+  });
+
+  it('keeps a chosen song when the user cancels going back', async () => {
+    const device = await openAppleMusicReview();
+    await pressButton('Use this for Vance Joy – Riptide');
+
+    await pressButton('Back');
+    await answerAlert(device, 'Cancel');
+
+    expect(screen.getByText('3 of 4 songs found')).toBeOnTheScreen();
   });
 });
 
@@ -169,6 +180,17 @@ describe('creation', () => {
     await pressButton('Try again');
 
     expect(getPlaylistTitles(device)).toEqual([['Dreams', 'Africa']]);
+  });
+
+  it('retries without a delay after an attempt that was made offline', async () => {
+    const device = await openAppleMusicReview(['Dreams']);
+    await setOnline(device, false);
+    await pressButton('Create playlist');
+    await setOnline(device, true);
+
+    await pressButton('Try again');
+
+    expect(getPlaylistTitles(device)).toEqual([['Dreams']]);
   });
 
   it('explains a missing Apple Music subscription', async () => {

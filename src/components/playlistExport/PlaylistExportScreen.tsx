@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { matchTracks } from '@/src/actions/matchTracks';
 import { MatchFlow } from '@/src/components/review/MatchFlow';
-import { Button } from '@/src/components/ui/Button';
 import { Screen } from '@/src/components/ui/Screen';
 import { useAppRuntime } from '@/src/hooks/useAppRuntime';
 import { buildSearchQuery } from '@/src/matching/buildSearchQuery';
@@ -35,12 +34,8 @@ export function PlaylistExportScreen({ tape }: { tape: Tape }): ReactNode {
           query: buildSearchQuery(track),
         }))}
         runMatching={(options) => matchTracks(clients[service], tape.tracks, options)}
-        renderConfirmation={(tracks) => (
-          <Button
-            label={t('playlistExport.create')}
-            onPress={() => setConfirmedTracks(tracks.filter((track) => track !== undefined))}
-          />
-        )}
+        getConfirmLabel={() => t('playlistExport.create')}
+        onConfirm={(reviewedTracks) => setConfirmedTracks(reviewedTracks.map(({ track }) => track))}
         onCancel={() => setService(null)}
       />
     );

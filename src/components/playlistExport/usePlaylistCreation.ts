@@ -6,6 +6,7 @@ import { useAppRuntime } from '@/src/hooks/useAppRuntime';
 import type { CreatedPlaylist, StreamingResult } from '@/src/streaming/types';
 import type { CatalogTrack, StreamingService } from '@/src/tape/types';
 import { triggerHaptic } from '@/src/theme/haptics';
+import { createFailure } from '@/src/utils/result';
 
 type PlaylistCreation = {
   /** `null` while the playlist is being written. */
@@ -20,7 +21,7 @@ export function usePlaylistCreation(
   tracks: CatalogTrack[]
 ): PlaylistCreation {
   const { t } = useTranslation();
-  const { streaming, services } = useAppRuntime();
+  const { streaming, services, sessionStore } = useAppRuntime();
   const [writePlaylist] = useState(() =>
     createPlaylistWriter(streaming.clients[service], services.createUuid)
   );
@@ -28,13 +29,20 @@ export function usePlaylistCreation(
   const description = t('playlistExport.description');
 
   useEffect(() => {
+    async function runWrite(): Promise<StreamingResult<CreatedPlaylist>> {
+      // A failed request counts as possibly applied, which makes the retry wait for it to appear.
+      return sessionStore.getState().isOnline
+        ? writePlaylist({ name, description, tracks })
+        : createFailure({ code: 'offline' });
+    }
+
     if (!result) {
-      void writePlaylist({ name, description, tracks }).then((writeResult) => {
+      void runWrite().then((writeResult) => {
         triggerHaptic(writeResult.ok ? 'success' : 'warning');
         setResult(writeResult);
       });
     }
-  }, [description, name, result, tracks, writePlaylist]);
+  }, [description, name, result, sessionStore, tracks, writePlaylist]);
 
   return { result, retryCreation: () => setResult(null) };
 }

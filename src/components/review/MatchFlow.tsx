@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ServiceMark } from '@/src/components/streaming/ServiceMark';
 import { StreamingFailureMessage } from '@/src/components/streaming/StreamingFailureMessage';
-import { BottomBar } from '@/src/components/ui/BottomBar';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ProgressBar } from '@/src/components/ui/ProgressBar';
@@ -35,18 +34,16 @@ export function MatchFlow({ runMatching, ...reviewProps }: Props): ReactNode {
           title={progressTitle}
           hint={t('review.progress', { finishedCount, totalCount: sources.length })}>
           <ProgressBar label={progressTitle} value={finishedCount} maxValue={sources.length} />
+          {result && (
+            <StreamingFailureMessage
+              failure={result.error}
+              service={service}
+              onRetry={retryMatching}
+            />
+          )}
+          <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
         </EmptyState>
       </ScreenScrollView>
-      <BottomBar>
-        {result && (
-          <StreamingFailureMessage
-            failure={result.error}
-            service={service}
-            onRetry={retryMatching}
-          />
-        )}
-        <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
-      </BottomBar>
     </>
   );
 }

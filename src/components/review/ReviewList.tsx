@@ -14,9 +14,14 @@ import type { StreamingService } from '@/src/tape/types';
 import { UnmatchedRow, type UnmatchedRowHandlers } from './UnmatchedRow';
 import type { ReviewItem } from './useReviewItems';
 
-type Props = UnmatchedRowHandlers & { service: StreamingService; items: ReviewItem[] };
+type Props = UnmatchedRowHandlers & {
+  service: StreamingService;
+  items: ReviewItem[];
+  /** The index of the first item that exceeds the capacity. */
+  overflowIndex: number;
+};
 
-export function ReviewList({ service, items, ...handlers }: Props): ReactNode {
+export function ReviewList({ service, items, overflowIndex, ...handlers }: Props): ReactNode {
   const { t } = useTranslation();
   const unmatchedItems = items.filter((item) => !item.track);
   const foundCount = items.length - unmatchedItems.length;
@@ -29,11 +34,12 @@ export function ReviewList({ service, items, ...handlers }: Props): ReactNode {
     }
     const { title, artist } = item.track;
     const isSameLabel = item.label === t('review.trackSource', { title, artist });
+    const sourceDetail = isSameLabel ? undefined : t('review.matchedFor', { source: item.label });
     return (
       <CatalogTrackRow
         key={item.index}
         track={item.track}
-        detail={isSameLabel ? undefined : t('review.matchedFor', { source: item.label })}
+        detail={item.index >= overflowIndex ? t('review.overCapacity') : sourceDetail}
         trailing={<Icon name="chevron" size={16} color="secondary" />}
         onPress={() => handlers.onSearch(item)}
       />

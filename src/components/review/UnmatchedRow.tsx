@@ -19,7 +19,8 @@ type Props = UnmatchedRowHandlers & { item: ReviewItem };
 
 export function UnmatchedRow({ item, onAccept, onSearch, onSkip }: Props): ReactNode {
   const { t } = useTranslation();
-  const { label: source, suggestion, isSkipped } = item;
+  const { label: source, suggestion } = item;
+  const isSkipped = item.decision === 'skipped';
 
   return (
     <View className="gap-2 px-4 py-3">

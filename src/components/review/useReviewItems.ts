@@ -10,7 +10,7 @@ export type ReviewItem = MatchSource & {
   /** The song that will be used. */
   track?: CatalogTrack;
   suggestion?: CatalogTrack;
-  isSkipped: boolean;
+  decision?: 'chosen' | 'skipped';
 };
 
 type ReviewItems = {
@@ -25,8 +25,8 @@ export function useReviewItems(sources: MatchSource[], initialMatches: TrackMatc
     sources.map((source, index): ReviewItem => {
       const match = initialMatches[index];
       return match?.status === 'matched'
-        ? { ...source, index, track: match.track, isSkipped: false }
-        : { ...source, index, suggestion: match?.suggestion, isSkipped: false };
+        ? { ...source, index, track: match.track }
+        : { ...source, index, suggestion: match?.suggestion };
     })
   );
 
@@ -38,7 +38,8 @@ export function useReviewItems(sources: MatchSource[], initialMatches: TrackMatc
 
   return {
     items,
-    chooseTrack: (item, track) => updateItems([item], { track, isSkipped: false }),
-    skipItems: (skippedItems) => updateItems(skippedItems, { track: undefined, isSkipped: true }),
+    chooseTrack: (item, track) => updateItems([item], { track, decision: 'chosen' }),
+    skipItems: (skippedItems) =>
+      updateItems(skippedItems, { track: undefined, decision: 'skipped' }),
   };
 }

@@ -15,6 +15,7 @@ export const addTracks = {
     label: 'Search songs',
     placeholder: 'Search {{service}}',
     offline: 'No connection — search needs internet',
+    noService: 'Connect a music service to search',
     noResultsTitle: 'No songs found',
     noResultsHint: 'Check the spelling, or try fewer words.',
   },
@@ -39,6 +40,7 @@ export const addTracks = {
     find_zero: 'Find songs',
     find_one: 'Find {{count}} song',
     find_other: 'Find {{count}} songs',
+    noSongs: 'No song names here yet. For a link to a playlist, use “Import from a playlist”.',
     tooLong: 'This list has {{lineCount}} lines. Shorten it to {{maxCount}} or fewer.',
     overCapacity:
       'This list has {{lineCount}} songs, but the tape has room for {{freeSlotCount}}. The rest will be left out.',

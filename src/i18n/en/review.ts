@@ -18,5 +18,7 @@ export const review = {
   skipped: 'Skipped',
   skipAll_one: 'Skip {{count}} missing song',
   skipAll_other: 'Skip all {{count}} missing songs',
+  overCapacity: "Won't fit on the tape",
+  discardTitle: 'Discard the songs you chose?',
   replaceTitle: 'Choose a song',
 } as const;
