@@ -17,6 +17,10 @@ describe('searchTapes', () => {
     }
   );
 
+  it.each(['dont', "don't"])('finds a curly apostrophe by %s', (query) => {
+    expect(searchTapes([buildTape({ title: 'Don’t Stop' })], query)).toHaveLength(1);
+  });
+
   it('requires every word', () => {
     expect(searchTapes([TAPE], 'cafe polka')).toEqual([]);
   });

@@ -39,7 +39,7 @@ describe('formatTracklist', () => {
   });
 
   it('pastes back with the same songs on the same sides', () => {
-    const lookalikes = [
+    const ambiguousNames = [
       'Side B',
       '1. Intro',
       '4:44',
@@ -50,7 +50,7 @@ describe('formatTracklist', () => {
       watermark,
     ];
     const name = fc.oneof(
-      fc.constantFrom(...lookalikes, '夜の駅', '🌙'),
+      fc.constantFrom(...ambiguousNames, '夜の駅', '🌙'),
       fc.stringMatching(/^[!-~]{1,12}( [!-~]{1,12}){0,2}$/)
     );
     const buildSide = (side) =>

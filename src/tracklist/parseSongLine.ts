@@ -8,6 +8,7 @@ type ListFormat = {
   hasSidePositions: boolean;
   hasTimestamps: boolean;
   hasDurations: boolean;
+  hasByCredits: boolean;
 };
 
 export type SongLine = {
@@ -34,6 +35,7 @@ const DURATION_FIELD = new RegExp(`^${TIME}$`);
 const LEADING_SEPARATOR = /^[-–—|]\s/;
 const TRAILING_SEPARATOR = /\s[-–—|]$/;
 const QUOTED_TITLE_BY_ARTIST = /^(["“].+["”]) by /;
+const TITLE_BY_ARTIST = /^(.+) by (?=.)/;
 const QUOTED_FIELD = /^["“]([^"“”]+)["”]$/;
 
 function removePrefix(text: string, prefix: RegExp): string {
@@ -55,7 +57,8 @@ function hasArtistAndTitle(text: string): boolean {
 
 /** Removes a duration column, unless it is the artist or title. */
 function removeDurationField(fields: string[]): string[] {
-  return fields.filter((field, index) => index < 2 || !DURATION_FIELD.test(field));
+  const durationIndex = fields.findLastIndex((field) => DURATION_FIELD.test(field));
+  return fields.length > 2 && durationIndex > 0 ? fields.toSpliced(durationIndex, 1) : fields;
 }
 
 function hasIndexColumn(line: string): boolean {
@@ -76,6 +79,8 @@ export function detectListFormat(lines: readonly string[]): ListFormat {
   return {
     hasBareNumbers: isNumberedFromOne || lines.every(hasIndexColumn),
     hasSidePositions: isCommonPattern(lines, SIDE_POSITION),
+    hasByCredits:
+      lines.filter((line) => TITLE_BY_ARTIST.test(line) && !FIELD_SEPARATOR.test(line)).length >= 2,
     hasTimestamps: isCommonPattern(unnumberedLines, TIMESTAMP),
     hasDurations:
       isCommonPattern(lines, DURATION) || (lines.length === 1 && lines.some(hasArtistAndTitle)),
@@ -89,6 +94,9 @@ export function parseSongLine(line: string, format: ListFormat): SongLine {
   text = removePrefix(text, side ? SIDE_POSITION : numbering);
   text = removePrefix(text, format.hasTimestamps ? TIMESTAMP : EXPLICIT_TIMESTAMP);
   const isListItem = text !== line;
+  if (format.hasByCredits && !hasArtistAndTitle(text)) {
+    text = text.replace(TITLE_BY_ARTIST, '$1\t');
+  }
   const duration = format.hasDurations && DURATION.test(text) ? DURATION : BRACKETED_DURATION;
   const fields = removeDurationField(splitFields(text.replace(duration, '').trim()));
   return { fields, isListItem, side };

@@ -111,3 +111,23 @@ describe('parseTracklist', () => {
     expect(parseTracklist('x'.repeat(100_000))).toEqual([{ query: 'x'.repeat(1000) }]);
   });
 });
+
+it.each([
+  {
+    name: '"title by artist" lines',
+    text: 'Paper Moons by Ada Vale\nStand by Me by Kilo Rae',
+    expectedQueries: ['Paper Moons Ada Vale', 'Stand by Me Kilo Rae'],
+  },
+  {
+    name: 'one "title by artist" line after a numbered list',
+    text: '1. Ada Vale - Paper Moons\n2. Kilo Rae - Overtime\nLast Exit by Mona Pike',
+    expectedQueries: ['Ada Vale Paper Moons', 'Kilo Rae Overtime', 'Last Exit by Mona Pike'],
+  },
+  {
+    name: 'a duration in the second column',
+    text: 'Paper Moons\t3:20\tAda Vale',
+    expectedQueries: ['Paper Moons Ada Vale'],
+  },
+])('reads $name', ({ text, expectedQueries }) => {
+  expect(parseTracklist(text).map(({ query }) => query)).toEqual(expectedQueries);
+});

@@ -64,7 +64,9 @@ function parseOwnExport(lines: readonly string[]): TracklistEntry[] | undefined 
 }
 
 function isFormattedAsSong(line: SongLine): boolean {
-  return line.isListItem || line.fields.length > 1;
+  return (
+    line.isListItem || line.fields.length > 1 || line.fields.some((field) => field.includes(' by '))
+  );
 }
 
 /** Lines above the headings are a title, unless they are the songs of an unlabelled Side A. */

@@ -30,6 +30,18 @@ describe('opening', () => {
     expect(screen.getByPlaceholderText('Search Apple Music')).toBeOnTheScreen();
   });
 
+  it('accepts either service when it was opened offline with none connected', async () => {
+    const device = await renderOpenTape();
+    await setOnline(device, false);
+    await pressButton('Add Tracks');
+    await setOnline(device, true);
+
+    await pressButton('Connect Services');
+    await pressButton('Connect Apple Music');
+
+    expect(screen.getByPlaceholderText('Search Apple Music')).toBeOnTheScreen();
+  });
+
   it('targets the first side with a free slot', async () => {
     await renderTrackSearch({ sideACount: 12 });
 

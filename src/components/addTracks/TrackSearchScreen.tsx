@@ -1,37 +1,24 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { SearchResults } from '@/src/components/streaming/SearchResults';
-import { ServiceSwitcher } from '@/src/components/streaming/ServiceSwitcher';
-import { SongSearchField } from '@/src/components/streaming/SongSearchField';
-import { InlineMessage } from '@/src/components/ui/InlineMessage';
-import { InsetRow } from '@/src/components/ui/InsetRow';
-import { InsetSection } from '@/src/components/ui/InsetSection';
-import { KeyboardAvoider } from '@/src/components/ui/KeyboardAvoider';
+import { Button } from '@/src/components/ui/Button';
+import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Screen } from '@/src/components/ui/Screen';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
-import { COLUMN_STYLE } from '@/src/components/ui/ScreenScrollView';
-import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { useScreenRouter } from '@/src/hooks/useScreenRouter';
-import { useConnectionStates } from '@/src/hooks/useStores';
+import { useConnectionStates, useIsOnline } from '@/src/hooks/useStores';
 import type { ConnectionStates } from '@/src/streaming/types';
-import { MAX_TRACKS_PER_SIDE } from '@/src/tape/limits';
-import { countFreeSlots, countFreeTapeSlots, getSideTracks } from '@/src/tape/sides';
-import {
-  SIDES,
-  STREAMING_SERVICES,
-  type Side,
-  type StreamingService,
-  type Tape,
-} from '@/src/tape/types';
+import { STREAMING_SERVICES, type Side, type StreamingService, type Tape } from '@/src/tape/types';
 
-import { SearchResultRow } from './SearchResultRow';
+import { TrackSearch } from './TrackSearch';
 
-/** Prefers the connected service that the tape's last song came from. */
-function selectInitialService(tape: Tape, connectionStates: ConnectionStates): StreamingService {
+/** Prefers a connected service, and among those the one that the tape's last song came from. */
+function selectInitialService(tape: Tape, states: ConnectionStates): StreamingService | undefined {
   const candidates = [...STREAMING_SERVICES, ...tape.tracks.map((track) => track.service)];
-  return candidates.findLast((service) => connectionStates[service] === 'connected') ?? 'spotify';
+  return (
+    candidates.findLast((service) => states[service] === 'connected') ??
+    candidates.findLast((service) => states[service] === 'expired')
+  );
 }
 
 type Props = { tape: Tape; initialSide: Side };
@@ -39,62 +26,22 @@ type Props = { tape: Tape; initialSide: Side };
 export function TrackSearchScreen({ tape, initialSide }: Props): ReactNode {
   const { t } = useTranslation();
   const { openScreen } = useScreenRouter();
-  const connectionStates = useConnectionStates();
-  const [service, setService] = useState(() => selectInitialService(tape, connectionStates));
-  const [side, setSide] = useState(initialSide);
-  const [query, setQuery] = useState('');
-  const isTapeFull = countFreeTapeSlots(tape) === 0;
-  const params = { id: tape.id, side, service };
-
-  function formatSideOption(option: Side): string {
-    const trackCount = getSideTracks(tape, option).length;
-    return t('addTracks.sideOption', { side: option, trackCount, maxCount: MAX_TRACKS_PER_SIDE });
-  }
+  const isOnline = useIsOnline();
+  const service = selectInitialService(tape, useConnectionStates());
 
   return (
     <Screen variant="sheet">
       <ScreenHeader leading="close" title={t('editor.addTracks')} />
-      <KeyboardAvoider>
-        <View className="gap-2 py-1" style={COLUMN_STYLE}>
-          <SongSearchField service={service} query={query} onChange={setQuery} />
-          <ServiceSwitcher service={service} onChange={setService} />
-          <SegmentedControl
-            values={SIDES}
-            selectedValue={side}
-            getLabel={formatSideOption}
-            onChange={setSide}
+      {service && <TrackSearch tape={tape} initialSide={initialSide} initialService={service} />}
+      {!service && !isOnline && <EmptyState icon="offline" title={t('addTracks.search.offline')} />}
+      {!service && isOnline && (
+        <EmptyState icon="music" title={t('addTracks.search.noService')}>
+          <Button
+            label={t('streaming.connectTitle')}
+            onPress={() => openScreen({ pathname: '/connect', params: { required: 'any' } })}
           />
-          {countFreeSlots(tape, side) === 0 && (
-            <InlineMessage
-              icon="info"
-              message={isTapeFull ? t('editor.tapeFull') : t('editor.sideFull')}
-            />
-          )}
-        </View>
-        <SearchResults
-          service={service}
-          query={query}
-          renderRow={(track) => <SearchResultRow tape={tape} side={side} track={track} />}>
-          <InsetSection title={t('addTracks.bulkTitle')}>
-            <InsetRow
-              icon="playlist"
-              title={t('addTracks.playlist.title')}
-              subtitle={t('addTracks.playlist.hint')}
-              accessory="chevron"
-              isDisabled={isTapeFull}
-              onPress={() => openScreen({ pathname: '/tape/[id]/import-playlist', params })}
-            />
-            <InsetRow
-              icon="paste"
-              title={t('addTracks.paste.title')}
-              subtitle={t('addTracks.paste.hint')}
-              accessory="chevron"
-              isDisabled={isTapeFull}
-              onPress={() => openScreen({ pathname: '/tape/[id]/paste-tracklist', params })}
-            />
-          </InsetSection>
-        </SearchResults>
-      </KeyboardAvoider>
+        </EmptyState>
+      )}
     </Screen>
   );
 }
