@@ -11,18 +11,18 @@ import { haveSameEdition } from './vocabulary';
 const INFERRED_TOLERANCE_MS = 1000;
 
 function getPenalties(source: ParsedTrack, candidate: ParsedTrack): Penalties | null {
-  const title = compareTitles(source, candidate);
-  const artists = compareArtists(source, candidate);
-  const agreements = [title, artists, compareVersions(source, candidate)];
+  const titleAgreement = compareTitles(source, candidate);
+  const artistAgreement = compareArtists(source, candidate);
+  const agreements = [titleAgreement, artistAgreement, compareVersions(source, candidate)];
   const isUnsupported =
     (agreements.includes('inferred') &&
       getDurationDifferenceMs(source, candidate) > INFERRED_TOLERANCE_MS) ||
-    (title === 'inferred' && artists === 'inferred');
+    (titleAgreement === 'inferred' && artistAgreement === 'inferred');
   if (agreements.includes('different') || isUnsupported) {
     return null;
   }
   return [
-    Number(title === 'inferred' || artists === 'inferred'),
+    Number(titleAgreement === 'inferred' || artistAgreement === 'inferred'),
     getExplicitPenalty(source, candidate),
     agreements.filter((agreement) => agreement !== 'same').length,
     Number(!haveSameEdition(source.releaseWords, candidate.releaseWords)),

@@ -6,6 +6,7 @@ import { launchApp, renderApp } from '@/tests/support/renderApp';
 import { setAppState } from '@/tests/support/systemEvents';
 import { getStoredTapes } from '@/tests/support/testDevice';
 import {
+  answerAlert,
   enterText,
   openTape,
   pressButton,
@@ -41,9 +42,10 @@ it('keeps showing an applied Premium design', async () => {
 });
 
 it('does not let that design be chosen again', async () => {
-  await openChromeTapeAfterLapse();
+  const device = await openChromeTapeAfterLapse();
   await pressButton('Design');
   await selectOption('Ice Blue');
+  await answerAlert(device, 'Replace');
 
   await selectOption('Chrome, locked');
 

@@ -19,7 +19,7 @@ export type Motion = {
 const UNTIE_START = 0.33;
 const TEAR_START = 0.48;
 const TEAR_END = 0.68;
-const END = 0.85;
+const END_PROGRESS = 0.85;
 
 export const UNWRAP_MOTIONS = {
   loops: {
@@ -88,8 +88,8 @@ export const UNWRAP_MOTIONS = {
     scaleY: 0.6,
   },
   bottom: {
-    interval: [0.66, END],
-    fadeInterval: [0.8, END],
+    interval: [0.66, END_PROGRESS],
+    fadeInterval: [0.8, END_PROGRESS],
     origin: { x: 0, y: PAPER.height },
     x: 4,
     y: 44,
@@ -97,4 +97,7 @@ export const UNWRAP_MOTIONS = {
   },
 } satisfies Record<string, Motion>;
 
-export const REDUCED_UNWRAP_MOTION: Motion = { interval: [0, END], fadeInterval: [0.5, END] };
+export const REDUCED_UNWRAP_MOTION: Motion = {
+  interval: [0, END_PROGRESS],
+  fadeInterval: [0.5, END_PROGRESS],
+};

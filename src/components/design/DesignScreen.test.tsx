@@ -46,14 +46,17 @@ it('shows the defaults for an unknown design and font', async () => {
 });
 
 describe('colour wheel', () => {
-  it('saves the picked colour', async () => {
+  it.each([
+    ['a drag', 'onColorChange'],
+    ['a tap', 'onColorChangeComplete'],
+  ])('saves the colour of %s', async (_name, callbackName) => {
     const device = await openDesignScreen();
     await selectOption('Custom');
-    const { onInteractionStart, onColorChange } = screen.UNSAFE_getByType(ColorPicker).props;
+    const pickerProps = screen.UNSAFE_getByType(ColorPicker).props;
 
     await act(async () => {
-      onInteractionStart();
-      onColorChange('#12ab9f');
+      pickerProps.onInteractionStart();
+      pickerProps[callbackName]('#12ab9f');
     });
     await waitForAutosave();
 

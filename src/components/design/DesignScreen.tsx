@@ -3,15 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DESIGN_TIERS } from '@/constants/designs';
+import { DESIGN_TIERS, getDesign } from '@/constants/designs';
 import { TapeCassette } from '@/src/components/tape/TapeCassette';
 import { Screen } from '@/src/components/ui/Screen';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/src/components/ui/ScreenScrollView';
 import { canChooseDesign } from '@/src/entitlement/freeTier';
+import { useConfirm } from '@/src/hooks/useConfirm';
 import { usePinnedCassetteWidth } from '@/src/hooks/useContentWidth';
 import { useEditTape } from '@/src/hooks/useEditTape';
 import { usePremiumGate } from '@/src/hooks/usePremiumGate';
+import { useEntitlement } from '@/src/hooks/useStores';
 import type { Tape, TapeDetails } from '@/src/tape/types';
 import { triggerHaptic } from '@/src/theme/haptics';
 
@@ -23,6 +25,8 @@ import { StripePicker } from './StripePicker';
 export function DesignScreen({ tape }: { tape: Tape }): ReactNode {
   const { t } = useTranslation();
   const editTape = useEditTape(tape.id);
+  const entitlement = useEntitlement();
+  const confirmAction = useConfirm();
   const runPremiumGate = usePremiumGate();
   const previewWidth = usePinnedCassetteWidth();
   const [isWheelOpen, setIsWheelOpen] = useState(false);
@@ -31,9 +35,20 @@ export function DesignScreen({ tape }: { tape: Tape }): ReactNode {
     editTape((current) => ({ ...current, ...changes }));
   }
 
-  function chooseDesign(designId: string): void {
-    // After a lapse, the applied design stays without asking for Premium.
-    if (designId === tape.designId) {
+  /** After a lapse, replacing a Premium design with a free one cannot be undone. */
+  async function confirmDesignChange(designId: string): Promise<boolean> {
+    if (canChooseDesign(tape.designId, entitlement) || !canChooseDesign(designId, entitlement)) {
+      return true;
+    }
+    return confirmAction({
+      title: t('design.confirmReplace.title', { name: getDesign(tape.designId).name }),
+      message: t('design.confirmReplace.message'),
+      actionLabel: t('design.confirmReplace.action'),
+    });
+  }
+
+  async function chooseDesign(designId: string): Promise<void> {
+    if (designId === tape.designId || !(await confirmDesignChange(designId))) {
       return;
     }
     triggerHaptic('selection');

@@ -39,6 +39,8 @@ export function StripeColorWheel({ initialColor, onChange, onDone }: Props): Rea
           sliderSize={44}
           onInteractionStart={handleInteractionStart}
           onColorChange={handleColorChange}
+          // A tap reports its colour before `onInteractionStart`, and again here.
+          onColorChangeComplete={handleColorChange}
         />
       </View>
       <BottomBar>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -27,11 +27,13 @@ export function UnwrapContent({ payload, incomingTape }: Props): ReactNode {
   const { progress, phase, skipAnimation } = useUnwrapAnimation();
   const isRevealed = phase === 'revealed';
   const ensureTapeKept = useKeepTape(payload, incomingTape);
+  const [isKept, setIsKept] = useState(false);
 
   function keepAndContinue(onKept: (tapeId: string) => void): Promise<void> {
     return runTask(async () => {
       const tapeId = await ensureTapeKept();
       if (tapeId) {
+        setIsKept(true);
         onKept(tapeId);
       }
     });
@@ -65,7 +67,7 @@ export function UnwrapContent({ payload, incomingTape }: Props): ReactNode {
           />
           <Button
             variant="plain"
-            label={t('unwrap.keep')}
+            label={isKept ? t('unwrap.open') : t('unwrap.keep')}
             onPress={() => keepAndContinue((tapeId) => router.replace(`/tape/${tapeId}/player`))}
           />
         </BottomBar>

@@ -2,6 +2,11 @@ export const design = {
   title: 'Design',
   tiers: { classic: 'Classic', premium: 'Premium finishes', occasion: 'Occasion drops' },
   lockedLabel: '{{name}}, locked',
+  confirmReplace: {
+    title: 'Replace {{name}}?',
+    message: 'You will need Premium to choose it again.',
+    action: 'Replace',
+  },
   labelFont: 'Label font',
   fonts: {
     marker: 'Marker',
