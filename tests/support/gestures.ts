@@ -53,13 +53,15 @@ async function panElement(element, translation) {
   await advanceTime(2000);
 }
 
+export function pressDragHandle(side, position) {
+  const testId = `drag-handle-${side}${position}`;
+  fireEvent(screen.getByTestId(testId, { includeHiddenElements: true }), 'pressIn');
+}
+
 /** Drags a track down by `rowCount` rows, or up when negative. The divider counts as a row. */
 export async function dragTrack(side, position, rowCount) {
   await layoutCells();
-  const handle = screen.getByTestId(`drag-handle-${side}${position}`, {
-    includeHiddenElements: true,
-  });
-  fireEvent(handle, 'pressIn');
+  pressDragHandle(side, position);
   // A row takes its neighbour's index once it overlaps more than half of it.
   await panElement(getTopList(), {
     translationY: (rowCount - Math.sign(rowCount) / 4) * ROW_SIZE.height,

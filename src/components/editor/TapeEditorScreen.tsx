@@ -27,7 +27,7 @@ export function TapeEditorScreen({ tape }: { tape: Tape }): ReactNode {
   const { openScreen } = useScreenRouter();
   const cassetteWidth = useContentWidth();
   const { trackActions, undoOffer } = useTrackEditing(tape);
-  const { headerRef, setList, setViewportHeight, setFocusedField, scrollToFocusedField } =
+  const { headerRef, listRef, setViewportHeight, setFocusedField, scrollToFocusedField } =
     useFocusedFieldScroll();
   const [noteTrack, setNoteTrack] = useState<TrackEntry | null>(null);
 
@@ -52,7 +52,7 @@ export function TapeEditorScreen({ tape }: { tape: Tape }): ReactNode {
       />
       <KeyboardAvoider>
         <TrackList
-          ref={setList}
+          ref={listRef}
           tape={tape}
           trackActions={trackActions}
           header={

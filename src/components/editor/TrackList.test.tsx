@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   dragTrack,
   getCellTranslations,
+  getTopList,
+  pressDragHandle,
   runAccessibilityAction,
   swipeTrackLeft,
 } from '@/tests/support/gestures';
@@ -32,6 +34,16 @@ describe('dragging', () => {
     await dragTrack('B', 0, -1);
 
     expect(getStoredTitles(device, 'A')).toEqual(['Song B1']);
+  });
+
+  it('unlocks the list when a scroll takes the touch from a drag', async () => {
+    await renderOpenTape({ sideACount: 3 });
+    pressDragHandle('A', 0);
+
+    await act(async () => getTopList().props.onScrollBeginDrag());
+    await waitForAutosave();
+
+    expect(getTopList().props.scrollEnabled).toBe(true);
   });
 
   it('rejects a drop onto a full side', async () => {

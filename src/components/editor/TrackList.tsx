@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useState, type ReactNode, type RefCallback } from 'react';
+import { useCallback, useMemo, useState, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 
 import { COLUMN_STYLE, useScrollProps } from '@/src/components/ui/ScreenScrollView';
@@ -15,7 +16,6 @@ import { AddTrackRow } from './AddTrackRow';
 import { SideHeading } from './SideHeading';
 import { buildTrackListRows, getDropTarget, type TrackListRow } from './trackListRows';
 import { TrackRow } from './TrackRow';
-import type { ScrollableList } from './useFocusedFieldScroll';
 import type { TrackActions } from './useTrackEditing';
 
 /** Limits the list's pan gesture to the drag handles, which leaves swipes and Back working. */
@@ -27,8 +27,11 @@ const PAN_ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 /** As narrow as the content, so that `DRAG_HIT_SLOP` covers the handles on a tablet too. */
 const CONTAINER_STYLE = { ...COLUMN_STYLE, flex: 1, paddingHorizontal: 0 };
 
+/** The list does not auto-scroll during a drag when it is given a callback ref. */
+export type TrackListRef = RefObject<FlatList<TrackListRow> | null>;
+
 type Props = {
-  ref: RefCallback<ScrollableList>;
+  ref: TrackListRef;
   tape: Tape;
   trackActions: TrackActions;
   header: ReactNode;
@@ -74,6 +77,12 @@ export function TrackList(props: Props): ReactNode {
     triggerHaptic('light');
   }
 
+  // A scroll can win the touch just after a row is lifted. The list then never ends that drag.
+  function cancelDrag(): void {
+    setIsDragging(false);
+    setRejectedDropCount(rejectedDropCount + 1);
+  }
+
   function handleDragEnd({ data, from, to }: DragEndParams<TrackListRow>): void {
     setIsDragging(false);
     const droppedRow = data[to];
@@ -112,6 +121,7 @@ export function TrackList(props: Props): ReactNode {
       onContainerLayout={({ layout }) => onViewportResize(layout.height)}
       onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => triggerHaptic('selection')}
+      onScrollBeginDrag={isDragging ? cancelDrag : undefined}
       onDragEnd={handleDragEnd}
     />
   );

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { AppText } from '@/src/components/ui/AppText';
 import { AppTextInput } from '@/src/components/ui/AppTextInput';
@@ -18,6 +18,7 @@ type Props = { track: TrackEntry; onClose: () => void };
 export function TrackNoteDialog({ track, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const editTape = useEditTape(track.tapeId);
+  const inputRef = useRef<TextInput>(null);
   const [note, setNote] = useState(track.note ?? '');
 
   function handleChangeText(typedText: string): void {
@@ -27,7 +28,7 @@ export function TrackNoteDialog({ track, onClose }: Props): ReactNode {
   }
 
   return (
-    <Dialog onClose={onClose}>
+    <Dialog initialFocusRef={inputRef} onClose={onClose}>
       <View className="flex-row items-baseline gap-2">
         <AppText role="heading" variant="heading" className="flex-1" numberOfLines={2}>
           {track.title}
@@ -37,7 +38,7 @@ export function TrackNoteDialog({ track, onClose }: Props): ReactNode {
         </AppText>
       </View>
       <AppTextInput
-        autoFocus
+        ref={inputRef}
         multiline
         aria-label={t('editor.note.label')}
         className="h-28 shrink rounded-[10px] bg-fill p-3"

@@ -19,6 +19,7 @@ import { SHADOWS } from '@/src/theme/shadows';
 import type { TrackActions } from './useTrackEditing';
 
 const DELETE_SWIPE_DISTANCE = 110;
+const FIRST_ROW_STYLE = { borderTopLeftRadius: 10, borderTopRightRadius: 10 };
 
 type Props = {
   track: TrackEntry;
@@ -66,10 +67,9 @@ export const TrackRow = memo(function TrackRow(props: Props): ReactNode {
   }
 
   return (
-    <View
-      className={`overflow-hidden ${position === 0 ? 'rounded-t-[10px]' : ''}`}
-      style={isDragging ? SHADOWS.floating : undefined}>
+    <View collapsable={false} style={isDragging ? SHADOWS.floating : undefined}>
       <ReanimatedSwipeable
+        containerStyle={position === 0 ? FIRST_ROW_STYLE : undefined}
         rightThreshold={DELETE_SWIPE_DISTANCE}
         overshootRight={false}
         animationOptions={springConfig}

@@ -1,14 +1,14 @@
-import { useRef, useState, type RefObject } from 'react';
-import type { FlatList, View } from 'react-native';
+import { useRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { TrackListRef } from './TrackList';
 
 const FIELD_MARGIN = 40;
-
-export type ScrollableList = Pick<FlatList, 'scrollToOffset'>;
 
 type FocusedFieldScroll = {
   /** The view at the top of the list's content that contains the fields. */
   headerRef: RefObject<View | null>;
-  setList(list: ScrollableList | null): void;
+  listRef: TrackListRef;
   setViewportHeight(height: number): void;
   setFocusedField(field: View | null): void;
   scrollToFocusedField(): void;
@@ -22,13 +22,13 @@ export function useFocusedFieldScroll(): FocusedFieldScroll {
   const headerRef = useRef<View>(null);
   const focusedFieldRef = useRef<View | null>(null);
   const viewportHeightRef = useRef(0);
-  const [list, setList] = useState<ScrollableList | null>(null);
+  const listRef: TrackListRef = useRef(null);
 
   function scrollToFocusedField(): void {
     if (headerRef.current) {
       focusedFieldRef.current?.measureLayout(headerRef.current, (_left, top, _width, height) => {
         const offset = top + height + FIELD_MARGIN - viewportHeightRef.current;
-        list?.scrollToOffset({ offset: Math.max(0, offset) });
+        listRef.current?.scrollToOffset({ offset: Math.max(0, offset) });
       });
     }
   }
@@ -43,5 +43,5 @@ export function useFocusedFieldScroll(): FocusedFieldScroll {
     scrollToFocusedField();
   }
 
-  return { headerRef, setList, setViewportHeight, setFocusedField, scrollToFocusedField };
+  return { headerRef, listRef, setViewportHeight, setFocusedField, scrollToFocusedField };
 }

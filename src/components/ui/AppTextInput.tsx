@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/src/theme/PaletteProvider';
 
 import { MAX_FONT_SCALE } from './AppText';
 
-type Props = TextInputProps & { 'aria-label': string };
+type Props = TextInputProps & { 'aria-label': string; ref?: Ref<TextInput> };
 
 export function AppTextInput({ className = '', ...inputProps }: Props): ReactNode {
   const palette = usePalette();

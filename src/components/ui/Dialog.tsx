@@ -1,15 +1,22 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { Modal, View, type TextInput } from 'react-native';
 
 import { PaletteProvider, usePalette } from '@/src/theme/PaletteProvider';
 
 import { KeyboardAvoider } from './KeyboardAvoider';
 
-type Props = { children: ReactNode; onClose: () => void };
+/** Android ignores a request for the keyboard until the dialog's window has focus. */
+const FOCUS_DELAY_MS = 100;
+
+type Props = {
+  initialFocusRef: RefObject<TextInput | null>;
+  children: ReactNode;
+  onClose: () => void;
+};
 
 /** A card over the screen that stays above the keyboard. Android's back button closes it. */
-export function Dialog({ children, onClose }: Props): ReactNode {
+export function Dialog({ initialFocusRef, children, onClose }: Props): ReactNode {
   const palette = usePalette();
   // A native modal would otherwise cover a tape that arrives while the dialog is open.
   const isFocused = useIsFocused();
@@ -21,6 +28,7 @@ export function Dialog({ children, onClose }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={() => setTimeout(() => initialFocusRef.current?.focus(), FOCUS_DELAY_MS)}
       onRequestClose={onClose}>
       <PaletteProvider palette={palette}>
         <View className="absolute inset-0 bg-scrim" />

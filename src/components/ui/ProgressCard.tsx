@@ -15,7 +15,9 @@ export function ProgressCard({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
 
   return (
-    <View aria-modal className="absolute inset-0 items-center justify-center bg-scrim p-8">
+    <View
+      accessibilityViewIsModal
+      className="absolute inset-0 items-center justify-center bg-scrim p-8">
       <View
         accessible
         aria-busy

@@ -9,6 +9,11 @@ export function Spinner(): ReactNode {
   const palette = usePalette();
 
   return (
-    <ActivityIndicator className="p-6" color={palette.secondary} aria-label={t('common.loading')} />
+    <ActivityIndicator
+      className="p-6"
+      color={palette.secondary}
+      accessible
+      accessibilityLabel={t('common.loading')}
+    />
   );
 }
