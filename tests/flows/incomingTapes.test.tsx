@@ -87,6 +87,39 @@ describe('warm start', () => {
     await expectUnwrappedTape('First');
   });
 
+  it('opens the tape that is on top only once', async () => {
+    const device = await renderApp();
+    await openSystemUrl(buildShareLink());
+
+    await openSystemUrl(buildShareLink());
+    await discardOpenTape(device);
+
+    expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+  });
+
+  it('keeps the order of the open screens when a covered tape arrives again', async () => {
+    const device = await renderApp();
+    for (const title of ['First', 'Second', 'First']) {
+      await openSystemUrl(buildShareLink({ title }));
+    }
+
+    await discardOpenTape(device);
+    await discardOpenTape(device);
+
+    await expectUnwrappedTape('First');
+  });
+
+  it('returns to the interrupted sheet after Keep tape', async () => {
+    await renderOpenTape();
+    await pressButton('Share');
+    await openSystemUrl(buildShareLink());
+    await waitForUnwrap();
+
+    await pressButton('Keep tape');
+
+    expect(screen.getByRole('heading', { name: 'Share' })).toBeOnTheScreen();
+  });
+
   it('returns to the editor with its text intact', async () => {
     const device = await renderOpenTape();
     await enterText('Liner notes', 'Half a sente');

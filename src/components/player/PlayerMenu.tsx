@@ -13,8 +13,6 @@ export function PlayerMenu({ tape }: { tape: Tape }): ReactNode {
   const { t } = useTranslation();
   const { openScreen } = useScreenRouter();
   const { requestDuplicate, requestDelete } = useTapeActions();
-  // An own tape is previewed from its editor, which closes too when the tape is deleted.
-  const openScreenCount = tape.origin === 'own' ? 2 : 1;
 
   const menuItems: MenuItem[] = [
     {
@@ -27,7 +25,7 @@ export function PlayerMenu({ tape }: { tape: Tape }): ReactNode {
       icon: 'delete',
       label: t('common.delete'),
       isDestructive: true,
-      onPress: () => requestDelete([tape.id], () => router.dismiss(openScreenCount)),
+      onPress: () => requestDelete([tape.id], router.dismissAll),
     },
   ];
 

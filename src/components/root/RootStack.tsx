@@ -13,6 +13,8 @@ import { useAppLifecycle } from '@/src/hooks/useAppLifecycle';
 import { useIsMotionReduced } from '@/src/hooks/useIsMotionReduced';
 import { useMissedIncomingTapes } from '@/src/hooks/useMissedIncomingTapes';
 
+import { useUnwrapScreenId } from './useUnwrapScreenId';
+
 const SHEET_ROUTES = [
   'connect',
   'licences',
@@ -38,6 +40,7 @@ export function RootStack(): ReactNode {
   const colorScheme = useAppColorScheme();
   const isMotionReduced = useIsMotionReduced();
   const motionOptions: NativeStackNavigationOptions = isMotionReduced ? { animation: 'fade' } : {};
+  const getUnwrapScreenId = useUnwrapScreenId();
   useAppLifecycle();
   useMissedIncomingTapes();
 
@@ -48,8 +51,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen
           name="unwrap"
           options={{ presentation: 'fullScreenModal', animation: 'fade' }}
-          // One screen per tape, so that a second tape does not replace an unkept one.
-          dangerouslySingular={(_name, params) => String(params.file ?? params.payload)}
+          dangerouslySingular={getUnwrapScreenId}
         />
         {SHEET_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} options={{ ...SHEET_OPTIONS, ...motionOptions }} />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
@@ -22,7 +22,8 @@ type Props = { payload: SharePayload; incomingTape: IncomingTape };
 
 export function UnwrapContent({ payload, incomingTape }: Props): ReactNode {
   const { t } = useTranslation();
-  const { openScreen } = useScreenRouter();
+  const navigation = useNavigation();
+  const { openScreen, closeScreen } = useScreenRouter();
   const { runTask } = useExclusiveTask();
   const { progress, phase, skipAnimation } = useUnwrapAnimation();
   const isRevealed = phase === 'revealed';
@@ -37,6 +38,15 @@ export function UnwrapContent({ payload, incomingTape }: Props): ReactNode {
         onKept(tapeId);
       }
     });
+  }
+
+  /** A tape that interrupted another screen returns to it. Over the Library, the tape opens. */
+  function leaveUnwrap(tapeId: string): void {
+    if (navigation.getState()?.routes.at(-2)?.name === 'index') {
+      router.replace(`/tape/${tapeId}/player`);
+    } else {
+      closeScreen();
+    }
   }
 
   return (
@@ -67,8 +77,8 @@ export function UnwrapContent({ payload, incomingTape }: Props): ReactNode {
           />
           <Button
             variant="plain"
-            label={isKept ? t('unwrap.open') : t('unwrap.keep')}
-            onPress={() => keepAndContinue((tapeId) => router.replace(`/tape/${tapeId}/player`))}
+            label={isKept ? t('common.done') : t('unwrap.keep')}
+            onPress={() => keepAndContinue(leaveUnwrap)}
           />
         </BottomBar>
       )}

@@ -5,7 +5,6 @@ export const unwrap = {
   tagDefault: 'For you',
   skip: 'Tap to skip',
   keep: 'Keep tape',
-  open: 'Open tape',
   kept: 'Saved to Received',
   keepFailed: "This tape couldn't be saved. Free some space and try again.",
   confirmClose: {
