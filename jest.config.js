@@ -24,6 +24,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render of a suite compiles the whole app when the transform cache is cold.
   testTimeout: 120_000,
+  // A worker's heap grows with each screen suite, so it is restarted at this size.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
