@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { BuildConfig } from '@/src/services/services';
 import { decodeBase64Url } from '@/src/utils/base64url';
+import { memoize } from '@/src/utils/memoize';
 import { captureFailureSync, createFailure, createSuccess, type Result } from '@/src/utils/result';
 
 const ClaimsSchema = v.object({ exp: v.number() });
@@ -15,6 +16,9 @@ function readExpiryMs(token: string): number {
   return v.parse(ClaimsSchema, claims).exp * 1000;
 }
 
+// Every render that shows a connection state asks for the expiry.
+const getExpiryMs = memoize(readExpiryMs);
+
 /** Returns the build's developer token when it is a JWT that has not expired. */
 export function getDeveloperToken({
   appleDeveloperToken,
@@ -22,7 +26,7 @@ export function getDeveloperToken({
   if (!appleDeveloperToken) {
     return createFailure({ code: 'notConfigured' });
   }
-  const expiryMs = captureFailureSync('notConfigured', () => readExpiryMs(appleDeveloperToken));
+  const expiryMs = captureFailureSync('notConfigured', () => getExpiryMs(appleDeveloperToken));
   if (!expiryMs.ok) {
     return expiryMs;
   }
