@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 
 import type { FileService } from '@/src/services/services';
+import { encodeBase64 } from '@/src/utils/base64url';
 
 async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
@@ -24,8 +25,7 @@ export const browserFiles: FileService = {
 
   async readAssetBase64(assetModule) {
     const blob = await fetchBlob(Asset.fromModule(assetModule).uri);
-    const bytes = new Uint8Array(await blob.arrayBuffer());
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    return encodeBase64(new Uint8Array(await blob.arrayBuffer()));
   },
 
   // A browser has no Inbox directory.

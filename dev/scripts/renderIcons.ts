@@ -4,39 +4,16 @@ import {
   drawMonochromeMask,
   drawSplashIcon,
 } from '@/src/artwork/appIcon';
-import { collectGradients, type Drawing, type Gradient, type Paint } from '@/src/artwork/drawing';
+import type { Drawing } from '@/src/artwork/drawing';
+import { renderElement, renderLayers } from '@/src/artwork/svg';
 
 import { launchChromium } from './launchChromium';
 
 const ICON_SIZE_PX = 1024;
 
-function serializeGradient({ x1, y1, x2, y2, stops }: Gradient, index: number): string {
-  const stopElements = stops.map(
-    ({ offset, color }) => `<stop offset="${offset}" stop-color="${color}"/>`
-  );
-  return `<linearGradient id="gradient${index}" gradientUnits="userSpaceOnUse"
-    x1="${x1}" y1="${y1}" x2="${x2}" y2="${y2}">${stopElements.join('')}</linearGradient>`;
-}
-
-/** Supports what the icons use: opaque fills and strokes. */
 function serializeDrawing({ bounds, layers }: Drawing): string {
-  const gradients = collectGradients(layers);
-  const resolvePaint = (paint: Paint = 'none'): string =>
-    typeof paint === 'string' ? paint : `url(#gradient${gradients.indexOf(paint)})`;
-  const pathElements = layers
-    .flatMap(({ shapes }) => shapes)
-    .map(
-      ({
-        d,
-        fill,
-        stroke,
-        strokeWidth = 0,
-        transform = '',
-      }) => `<path d="${d}" fill="${resolvePaint(fill)}"
-        stroke="${resolvePaint(stroke)}" stroke-width="${strokeWidth}" transform="${transform}"/>`
-    );
-  return `<svg viewBox="${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}">
-    ${gradients.map(serializeGradient).join('')}${pathElements.join('')}</svg>`;
+  const viewBox = `${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}`;
+  return renderElement('svg', { viewBox }, renderLayers(layers));
 }
 
 function serializeMask(drawing: Drawing): string {

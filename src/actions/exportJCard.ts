@@ -6,7 +6,7 @@ import type { Services } from '@/src/services/services';
 import type { AppRuntime } from '@/src/stores/appRuntime';
 import type { Tape } from '@/src/tape/types';
 import { FONT_ASSETS } from '@/src/theme/fontAssets';
-import { captureFailure, createFailure, type Result, type ThrownFailure } from '@/src/utils/result';
+import { captureFailure, type Result, type ThrownFailure } from '@/src/utils/result';
 
 import { shareNamedFile } from './shareTape';
 
@@ -46,6 +46,5 @@ export async function exportJCard(
   if (destination === 'print') {
     return captureFailure('printFailed', () => runtime.services.printing.printPdf(uri.value));
   }
-  const result = await shareNamedFile(runtime, tape, PDF_FILE_TYPE, { uri: uri.value });
-  return result.ok ? result : createFailure({ code: 'shareFailed', cause: result.error });
+  return shareNamedFile(runtime, tape, PDF_FILE_TYPE, { uri: uri.value });
 }

@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
-
 import { STREAMING_SERVICES } from '@/src/tape/types';
 import { buildCatalogTrack } from '@/tests/support/builders';
+import { readJsonFixture } from '@/tests/support/fixtures';
 import {
   createConnectedHarness,
   loadFullTapeTracks,
@@ -193,7 +192,7 @@ describe('matchTracks with songs that the target lacks', () => {
   });
 
   it('reports each track of ten-tracks.mixtape once, and one of them as unmatched', async () => {
-    const { tracks } = JSON.parse(readFileSync('tests/fixtures/ten-tracks.mixtape', 'utf8'));
+    const { tracks } = readJsonFixture('ten-tracks.mixtape');
     const { client } = await createConnectedHarness('appleMusic');
     const indexesByStatus = { matched: [], unmatched: [] };
 

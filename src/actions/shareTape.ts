@@ -11,7 +11,7 @@ import type { AppRuntime } from '@/src/stores/appRuntime';
 import type { Tape } from '@/src/tape/types';
 import { formatTracklist } from '@/src/tracklist/formatTracklist';
 import { buildFileName } from '@/src/utils/buildFileName';
-import { captureFailure, type Result } from '@/src/utils/result';
+import { captureFailure, type Result, type ThrownFailure } from '@/src/utils/result';
 
 export type ShareFailure = { code: 'linkTooLong' | 'shareFailed' | 'copyFailed' };
 export type ShareResult = Result<void, ShareFailure>;
@@ -28,7 +28,7 @@ export function shareNamedFile(
   tape: Tape,
   type: FileType,
   content: OutgoingFile['content']
-): Promise<ShareResult> {
+): Promise<Result<void, ThrownFailure<'shareFailed'>>> {
   const name = buildFileName(tape.title, type.extension);
   return captureFailure('shareFailed', () => services.sharing.shareFile({ name, type, content }));
 }

@@ -40,9 +40,16 @@ export function darkenColor(color: string, ratio: number): string {
   return mixColors(color, BLACK, ratio);
 }
 
+export function findContrastingColor(
+  candidates: readonly string[],
+  backgroundColor: string,
+  minRatio = MIN_TEXT_CONTRAST_RATIO
+): string | undefined {
+  return candidates.find((color) => getContrastRatio(color, backgroundColor) >= minRatio);
+}
+
 /** Returns a color that is legible on `backgroundColor`, preferring the label's paper and ink. */
-export function getForegroundColor(backgroundColor: string): string {
-  const isLegible = (color: string): boolean =>
-    getContrastRatio(color, backgroundColor) >= MIN_TEXT_CONTRAST_RATIO;
-  return [LIGHT_LABEL.paper, LIGHT_LABEL.ink, WHITE].find(isLegible) ?? BLACK;
+export function getForegroundColor(backgroundColor: string, { paper, ink } = LIGHT_LABEL): string {
+  // Black is legible wherever white is not.
+  return findContrastingColor([paper, ink, WHITE], backgroundColor) ?? BLACK;
 }

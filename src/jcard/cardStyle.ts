@@ -1,6 +1,6 @@
 import { getDesign, LIGHT_LABEL, type Design } from '@/constants/designs';
 import { getLabelFont, type LabelFont } from '@/constants/labelFonts';
-import { BLACK, getContrastRatio, mixColors, WHITE } from '@/src/artwork/color';
+import { findContrastingColor, getForegroundColor, mixColors, WHITE } from '@/src/artwork/color';
 import { createRange } from '@/src/artwork/paths';
 
 import type { JCardTape } from './types';
@@ -22,17 +22,8 @@ export type CardStyle = {
   stripeInk: string;
 };
 
-const TEXT_CONTRAST_RATIO = 4.5;
 const RULE_CONTRAST_RATIO = 1.6;
 const MIX_STEP_COUNT = 20;
-
-function findContrastingColor(
-  candidates: string[],
-  background: string,
-  minRatio = TEXT_CONTRAST_RATIO
-): string | undefined {
-  return candidates.find((color) => getContrastRatio(color, background) >= minRatio);
-}
 
 export function createCardStyle(tape: JCardTape, isInkSaving: boolean): CardStyle {
   const design = getDesign(tape.designId);
@@ -54,7 +45,6 @@ export function createCardStyle(tape: JCardTape, isInkSaving: boolean): CardStyl
     rule: mixColors(ink, paper, 0.65),
     // An ink-saving stripe is only an outline.
     stripe: isInkSaving ? accentRule : stripe,
-    // Black is legible wherever white is not.
-    stripeInk: findContrastingColor([paper, ink, WHITE], isInkSaving ? paper : stripe) ?? BLACK,
+    stripeInk: getForegroundColor(isInkSaving ? paper : stripe, { paper, ink }),
   };
 }

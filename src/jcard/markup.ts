@@ -1,6 +1,6 @@
+import { escapeMarkup, renderElement, renderLayers } from '@/src/artwork/svg';
 import type { FontFamily } from '@/src/theme/fontAssets';
 
-import { escapeMarkup, renderElement, renderLayers } from './svg';
 import type { JCardLayout, TextRun, TextSpan } from './types';
 
 export type EmbeddedFont = { fontFamily: FontFamily; base64: string };

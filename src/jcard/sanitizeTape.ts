@@ -1,8 +1,7 @@
-import { replaceLoneSurrogates } from '@/src/utils/text';
+import { LINE_BREAKS, replaceLoneSurrogates } from '@/src/utils/text';
 
 import type { JCardTape } from './types';
 
-const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 /** Control characters, noncharacters, and the direction controls that could reorder other text. */
 const UNPRINTABLE_CHARACTERS = /(?!\t)[\p{Cc}\uFFFE\uFFFF\u202A-\u202E\u2066-\u2069]/gu;
 /** No script stacks this many marks on one letter, and a taller stack would leave its panel. */

@@ -1,7 +1,6 @@
 import { getSideTracks } from '@/src/tape/sides';
 import { SIDES, type Side, type TrackEntry } from '@/src/tape/types';
-
-import { LINE_BREAKS } from './lines';
+import { LINE_BREAKS } from '@/src/utils/text';
 
 type TracklistTape = {
   title: string;

@@ -1,6 +1,4 @@
-import { truncateText } from '@/src/utils/text';
-
-export const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+import { LINE_BREAKS, truncateText } from '@/src/utils/text';
 
 /** Separates an artist from a title. A hyphen inside a word is part of a name. */
 export const FIELD_SEPARATOR = /\t| (?:-{1,2}|[−~|/·•]) | ?[–—―] ?|(?<=\p{L})- /u;

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readJsonFixture } from '@/tests/support/fixtures';
 
 import { listSongs } from './catalog';
 
@@ -10,7 +10,7 @@ describe('the fake catalogue', () => {
   });
 
   it('has the songs of ten-tracks.mixtape under the IDs and ISRCs in the file', () => {
-    const { tracks } = JSON.parse(readFileSync('tests/fixtures/ten-tracks.mixtape', 'utf8'));
+    const { tracks } = readJsonFixture('ten-tracks.mixtape');
     const expectedSongs = tracks.map(({ title, artist, durationMs, isrc, serviceTrackId }) =>
       expect.objectContaining({ title, artist, durationMs, isrc, spotifyId: serviceTrackId })
     );

@@ -1,10 +1,4 @@
-import {
-  collectGradients,
-  type Gradient,
-  type Layer,
-  type Paint,
-  type Shape,
-} from '@/src/artwork/drawing';
+import { collectGradients, type Gradient, type Layer, type Paint, type Shape } from './drawing';
 
 type Attributes = Record<string, string | number | undefined>;
 
